@@ -1,11 +1,11 @@
+import { PREMIUM_PRODUCT_ID } from "../../domain/storeProduct.js";
 import { readFake } from "./readFake.js";
 
 export const FAKE_STORE = "fake";
-export const FAKE_PRODUCT_ID = "premium.monthly";
 
 /** An unsigned receipt that only `createFakeReceipts` accepts. */
 export function fakeReceipt({ purchaseId, expiresAt, familyId = null, replacesPurchaseId = null }) {
-  const productId = FAKE_PRODUCT_ID;
+  const productId = PREMIUM_PRODUCT_ID;
   return JSON.stringify({ purchaseId, productId, expiresAt, familyId, replacesPurchaseId });
 }
 
@@ -15,7 +15,7 @@ export function createFakeReceipts() {
 
   async function verify(store, receipt) {
     const subscription = readFake(receipt);
-    if (store !== FAKE_STORE || subscription?.productId !== FAKE_PRODUCT_ID) return null;
+    if (store !== FAKE_STORE || subscription?.productId !== PREMIUM_PRODUCT_ID) return null;
     subscriptions.set(subscription.purchaseId, subscription);
     return subscription;
   }

@@ -1,0 +1,2 @@
+/** The one subscription, which has the same id in both stores. */
+export const PREMIUM_PRODUCT_ID = "premium.monthly";
