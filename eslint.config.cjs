@@ -64,6 +64,7 @@ module.exports = defineConfig([
           name,
           message: "Import each part by its own path, or the whole package is bundled.",
         })),
+        { name: "zod", message: 'Use "zod/v3", which adds a tenth as much to the bundle.' },
       ],
     },
   },

@@ -1,0 +1,51 @@
+import { Refusal } from "../refusal.js";
+import { periodsAfterSave } from "../schedule.js";
+import { idOnly } from "../schemas/fields.js";
+import { routineSchema } from "../schemas/routine.js";
+import { findListed, putWithinPlan, saveCommand } from "./helpers/records.js";
+import { refreshStreak } from "./helpers/streaks.js";
+
+export const routineCommands = {
+  "routine.save": saveCommand({
+    table: "routines",
+    fields: routineSchema,
+    defaults: (_context, { steps }) => ({
+      icon: steps?.[0].icon,
+      reminderTime: null,
+      active: true,
+      periods: [],
+      archivedAt: null,
+    }),
+    write: saveRoutine,
+  }),
+  "routine.delete": { schema: idOnly, apply: archiveRoutine },
+};
+
+async function saveRoutine(tx, { record, before }, context) {
+  const children = await tx.list("children");
+  const childIds = record.childIds.filter((id) => children.some((child) => child.id === id));
+  if (childIds.length === 0 && record.childIds.length > 0) {
+    throw new Refusal("not_found", { table: "children" });
+  }
+  const routine = revised({ ...record, childIds }, context);
+  await putWithinPlan(tx, "routines", { record: routine, before }, context);
+  await refreshStreaksAfter(tx, before, routine, context);
+}
+
+async function archiveRoutine(tx, { id }, context) {
+  const before = await findListed(tx, "routines", id);
+  const routine = revised({ ...before, active: false, archivedAt: context.issuedAt }, context);
+  await tx.put("routines", routine);
+  await refreshStreaksAfter(tx, before, routine, context);
+}
+
+function revised(routine, context) {
+  return { ...routine, revision: context.id, periods: periodsAfterSave(routine, context) };
+}
+
+async function refreshStreaksAfter(tx, before, routine, context) {
+  if (routine.periods === before?.periods) return;
+  for (const childId of new Set([...routine.childIds, ...(before?.childIds ?? [])])) {
+    await refreshStreak(tx, childId, routine.periods.at(-1).from, context);
+  }
+}

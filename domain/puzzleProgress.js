@@ -1,0 +1,3 @@
+export function progressIdOf(childId, puzzleId) {
+  return `${childId}:${puzzleId}`;
+}
