@@ -1,17 +1,16 @@
-import { setTimeout } from "node:timers/promises";
 import { openGoogleAccount } from "../googleAccount.js";
 import { isConfigured } from "../serviceSettings.js";
 
 const SETTING = "FCM_SERVICE_ACCOUNT_FILE";
 
-export function createFcm(env, fetch) {
+export function createFcm(env, { fetch, wait }) {
   if (!isConfigured(env, [SETTING])) return null;
   const account = openGoogleAccount(env, SETTING, { scope: "firebase.messaging", fetch });
   const closing = new AbortController();
 
   function retryBackoff({ response }, defaultMs) {
     const askedMs = Number(response?.headers.get("retry-after")) * 1000;
-    return setTimeout(askedMs || defaultMs, undefined, { signal: closing.signal });
+    return wait(askedMs || defaultMs, undefined, { signal: closing.signal });
   }
 
   async function send(token, { title, body, data, tag }) {

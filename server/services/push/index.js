@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import { configuredVendors } from "../serviceSettings.js";
 import { createApns } from "./apns.js";
 import { createFcm } from "./fcm.js";
@@ -8,10 +9,13 @@ import { createFcm } from "./fcm.js";
  * should be forgotten, and throws for any other fault. An alert replaces an earlier one that has
  * the same `collapseId`.
  */
-export function createPush(env, { fetch = globalThis.fetch, apnsConnection } = {}) {
+export function createPush(
+  env,
+  { fetch = globalThis.fetch, wait = setTimeout, apnsConnection } = {},
+) {
   const senders = configuredVendors({
     ios: createApns(env, apnsConnection),
-    android: createFcm(env, fetch),
+    android: createFcm(env, { fetch, wait }),
   });
   if (!senders) return null;
 
