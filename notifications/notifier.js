@@ -1,0 +1,69 @@
+import * as Notifications from "expo-notifications";
+import { t } from "i18next";
+import { Linking, Platform } from "react-native";
+import { isPush, listenForTaps } from "./taps";
+
+const CHANNELS = ["reminders", "approvals"];
+
+/**
+ * The device's own notifications.
+ *   permission(), askPermission()  resolve to "granted", "denied" or "undetermined"
+ *   openSettings()                 null where the app cannot open them
+ *   schedule({ id, at, title, body, data }), cancel(id), cancelAll()
+ *   dismissAll()                   clears those already shown
+ *   onTap(listener)                gives a tapped notification's data; returns a way to stop
+ */
+export function createNotifier() {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    permission,
+    askPermission,
+    openSettings: () => Linking.openSettings(),
+    schedule,
+    cancel: Notifications.cancelScheduledNotificationAsync,
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
+    onTap: (listener) => listenForTaps((notification) => !isPush(notification), listener),
+  };
+}
+
+// Android shows no prompt until a channel exists, and before version 13 it never prompts at all.
+async function openChannels() {
+  if (Platform.OS !== "android") return;
+  for (const channel of CHANNELS) {
+    await Notifications.setNotificationChannelAsync(channel, {
+      name: t(`notifications:channels.${channel}`),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+async function permission() {
+  await openChannels();
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
+async function askPermission() {
+  await openChannels();
+  return (await Notifications.requestPermissionsAsync()).status;
+}
+
+function schedule({ id, at, title, body, data }) {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: at,
+      channelId: "reminders",
+    },
+  });
+}
