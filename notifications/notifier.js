@@ -48,12 +48,18 @@ async function openChannels() {
 
 async function permission() {
   await openChannels();
-  return (await Notifications.getPermissionsAsync()).status;
+  return statusOf(await Notifications.getPermissionsAsync());
 }
 
 async function askPermission() {
   await openChannels();
-  return (await Notifications.requestPermissionsAsync()).status;
+  return statusOf(await Notifications.requestPermissionsAsync());
+}
+
+// Android 13 says "denied" even before it has asked, so what counts is whether it will ask.
+function statusOf({ granted, canAskAgain }) {
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
 }
 
 function schedule({ id, at, title, body, data }) {
