@@ -1,0 +1,39 @@
+import { createFamilyCache } from "../storage/familyCache.js";
+import { openSavedState } from "../storage/savedState.js";
+import { erase, familyScopeOf, scoped } from "../storage/scope.js";
+import { createClock } from "./clock.js";
+import { createCycle } from "./cycle.js";
+import { openOutbox } from "./outbox.js";
+import { openReplica } from "./replica.js";
+
+/**
+ * Opens `user`'s family from storage, with no network. `keyValue` and `documents` have
+ * AsyncStorage's interface; `api` has `get` and `post`, which resolve to the answer's body.
+ */
+export async function openFamily({ user, api, keyValue, documents, newId, deviceNow = Date.now }) {
+  const scope = familyScopeOf(user);
+  const remembered = await openSavedState(scoped(keyValue, `${scope}.remembered`), {
+    clockOffset: 0,
+    refused: [],
+  });
+  const clock = createClock(deviceNow, remembered);
+  const replica = await openReplica({
+    user,
+    clock,
+    newId,
+    outbox: await openOutbox(scoped(keyValue, `${scope}.outbox`)),
+    cache: createFamilyCache({
+      keyValue: scoped(keyValue, `${scope}.cache`),
+      documents: scoped(documents, `${scope}.cache`),
+    }),
+  });
+  const { store, dispatch, keepTime, close } = replica;
+  const sync = createCycle({ api, replica, clock, remembered });
+  return { user, scope, store, remembered, now: clock.now, dispatch, sync, keepTime, close };
+}
+
+/** Removes everything of the family from this device, unsent changes and photos included. */
+export async function eraseFamily({ user, keyValue, documents }) {
+  await erase(scoped(keyValue, familyScopeOf(user)));
+  await erase(scoped(documents, familyScopeOf(user)));
+}
