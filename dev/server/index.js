@@ -1,0 +1,19 @@
+import { argv, env } from "node:process";
+import closeWithGrace from "close-with-grace";
+import { exitWith } from "../../server/exitWith.js";
+import { startDevServer } from "./devServer.js";
+
+const { PORT, HOST, MEDIA_DIR } = env;
+
+const server = await startDevServer({
+  port: PORT ? Number(PORT) : undefined,
+  host: HOST || undefined,
+  mediaDir: MEDIA_DIR || undefined,
+  memory: argv.includes("--memory"),
+}).catch(exitWith);
+
+closeWithGrace(({ err }) => {
+  if (err) console.error(err);
+  return server.close();
+});
+console.log(`The API is at ${server.url}`);

@@ -1,0 +1,43 @@
+import { beginTransaction } from "../../../sync/memoryTables.js";
+
+/** The device's own `tx`, with what only a server needs added. */
+export function beginFamilyTransaction(db, { id: familyId, tables, results }) {
+  const tx = { ...beginTransaction(tables) };
+
+  function moveParent(uid, { from, to }) {
+    const account = db.accounts.get(uid);
+    if (account?.familyId !== from) return false;
+    account.familyId = to;
+
+    const family = tx.get("families", familyId);
+    const others = family.parents.filter((parent) => parent.uid !== uid);
+    const parents = to ? [...others, { uid, email: account.email }] : others;
+    tx.put("families", { ...family, parents, parentUids: parents.map((parent) => parent.uid) });
+    return true;
+  }
+
+  return Object.assign(tx, {
+    async atomically(work) {
+      const savepoint = tx.tables();
+      Object.assign(tx, beginTransaction(savepoint));
+      return work().catch((error) => {
+        Object.assign(tx, beginTransaction(savepoint));
+        throw error;
+      });
+    },
+
+    findResults: (ids) => ids.flatMap((id) => results.get(id) ?? []),
+    saveResults: (saved) => saved.forEach((result) => results.set(result.id, result)),
+
+    addParent: (uid) => moveParent(uid, { from: null, to: familyId }),
+    removeParent: (uid) => moveParent(uid, { from: familyId, to: null }),
+
+    listEntitlements: () => db.entitlements.where((row) => row.familyId === familyId),
+    saveEntitlement(entitlement) {
+      const key = `${entitlement.source}:${entitlement.purchaseId}`;
+      const isOurs = (db.entitlements.get(key)?.familyId ?? familyId) === familyId;
+      if (isOurs) db.entitlements.set(key, { ...entitlement, familyId });
+      return isOurs;
+    },
+  });
+}

@@ -1,0 +1,80 @@
+import pg from "pg";
+
+const { DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Records hold days and instants as strings; pg would make a day local midnight.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, (day) => day);
+types.setTypeParser(TIMESTAMPTZ, (instant) => parseInstant(instant).toISOString());
+
+const statementNames = new Map();
+
+// A named statement is parsed and planned once for each connection.
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+function camelCase(column) {
+  return column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+}
+
+function queryOn(client) {
+  return async function query(text, values) {
+    const name = values && nameOf(text);
+    const { fields, rows } = await client.query({ name, text, values, rowMode: "array" });
+    const keys = fields.map((field) => camelCase(field.name));
+    return rows.map((row) => Object.fromEntries(keys.map((key, i) => [key, row[i]])));
+  };
+}
+
+/** A pool whose `query(sql, values)` resolves to rows with camelCase keys. */
+export function openDatabase({ url, poolSize, log }) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // A server that hangs must not keep a family locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+
+  // An "error" event with no listener ends the process. Each client logs its own, idle or in use;
+  // the pool only repeats those of idle clients.
+  pool.on("connect", (client) => {
+    client.on("error", (err) => log.warn({ err }, "database connection lost"));
+  });
+  pool.on("error", () => {});
+
+  async function inTransaction(begin, work) {
+    const client = await pool.connect();
+    let connectionFault;
+    try {
+      await client.query(begin);
+      const result = await work(queryOn(client));
+      await client.query("COMMIT");
+      return result;
+    } catch (error) {
+      await client.query("ROLLBACK").catch((fault) => (connectionFault = fault));
+      throw error;
+    } finally {
+      client.release(connectionFault);
+    }
+  }
+
+  return {
+    pool,
+    query: queryOn(pool),
+    transaction: (work) => inTransaction("BEGIN", work),
+    snapshot: (work) => inTransaction("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", work),
+  };
+}
+
+/** For the `catch` of a first connection: one sentence for whoever is starting the server. */
+export function throwUnreachable(cause) {
+  const reason = cause.message || cause.code;
+  throw new Error(
+    `PostgreSQL cannot be reached (${reason}): start it, or set DATABASE_URL to one that you can use.`,
+  );
+}

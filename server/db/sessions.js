@@ -1,0 +1,40 @@
+export function sessionQueries({ query }) {
+  return {
+    async create(id, uid) {
+      await query("INSERT INTO sessions (id, uid) VALUES ($1, $2)", [id, uid]);
+    },
+
+    /** Also gives the family's epoch and version, which is all that an idle poll needs. */
+    async findParent(id) {
+      const [parent] = await query(
+        `SELECT sessions.id AS session_id, uid, family_id, epoch, version
+         FROM sessions JOIN accounts USING (uid) LEFT JOIN families ON families.id = family_id
+         WHERE sessions.id = $1`,
+        [id],
+      );
+      return parent;
+    },
+
+    /** False when the session has ended, or a newer refresh token has been used. */
+    async advance(id, generation) {
+      const advanced = await query(
+        `UPDATE sessions SET generation = $2, refreshed_at = now()
+         WHERE id = $1 AND generation <= $2 RETURNING id`,
+        [id, generation],
+      );
+      return advanced.length > 0;
+    },
+
+    async end(id) {
+      await query("DELETE FROM sessions WHERE id = $1", [id]);
+    },
+
+    async endAll(uid, { except = null } = {}) {
+      await query("DELETE FROM sessions WHERE uid = $1 AND id IS DISTINCT FROM $2", [uid, except]);
+    },
+
+    async endUnusedSince(instant) {
+      await query("DELETE FROM sessions WHERE refreshed_at < $1", [instant]);
+    },
+  };
+}
