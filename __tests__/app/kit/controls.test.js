@@ -1,0 +1,91 @@
+import { expect, jest, test } from "@jest/globals";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  Button,
+  ConfirmSheet,
+  Keypad,
+  Page,
+  TabBar,
+  ToastHost,
+  Toggle,
+} from "../../../components/ui";
+import { showToast } from "../../../services/toast";
+import { renderThemed } from "../../../test/render";
+
+jest.useFakeTimers();
+
+function press(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+}
+
+test("a double tap counts once, and a later tap counts again", () => {
+  const onPress = jest.fn();
+  renderThemed(<Page title="Edit routine" actions={<Button label="Save" onPress={onPress} />} />);
+  press("Save");
+  jest.advanceTimersByTime(200);
+  press("Save");
+  expect(onPress).toHaveBeenCalledTimes(1);
+
+  jest.advanceTimersByTime(300);
+  press("Save");
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test("a busy button takes no presses", () => {
+  const onPress = jest.fn();
+  renderThemed(<Button busy label="Save" onPress={onPress} />);
+  press("Save");
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test("the keypad takes the same digit twice running", () => {
+  const onDigit = jest.fn();
+  renderThemed(<Keypad onDigit={onDigit} />);
+  [..."1100"].forEach(press);
+  expect(onDigit.mock.calls.join("")).toBe("1100");
+});
+
+test("a toggle's whole row is the switch", () => {
+  const onChange = jest.fn();
+  renderThemed(<Toggle label="Sounds" value onChange={onChange} />);
+  fireEvent.press(screen.getByRole("switch", { name: "Sounds", checked: true }));
+  expect(onChange).toHaveBeenCalledWith(false);
+});
+
+test("a tab says how many things wait in it", () => {
+  renderThemed(
+    <TabBar tabs={[{ key: "shop", label: "Shop", emoji: "🎁", badge: 3, selected: true }]} />,
+  );
+  expect(screen.getByRole("tab", { name: "Shop, 3 waiting", selected: true })).toBeTruthy();
+});
+
+test("cancelling a confirmation closes it without confirming", () => {
+  const props = {
+    title: "Delete?",
+    confirmLabel: "Delete",
+    onConfirm: jest.fn(),
+    onClose: jest.fn(),
+  };
+  renderThemed(<ConfirmSheet {...props} />);
+  press("Cancel");
+  expect(props.onClose).toHaveBeenCalledTimes(1);
+  expect(props.onConfirm).not.toHaveBeenCalled();
+
+  screen.rerender(<ConfirmSheet {...props} visible={false} />);
+  expect(screen.queryByText("Delete?")).toBeNull();
+});
+
+test("a toast leaves when its action is taken, or by itself", () => {
+  const onPress = jest.fn();
+  renderThemed(<ToastHost />);
+  act(() => showToast({ message: "Approved", action: { label: "Undo", onPress } }));
+  press("Undo");
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText("Approved")).toBeNull();
+
+  act(() => showToast({ message: "Saved" }));
+  expect(screen.getByText("Saved")).toBeTruthy();
+  act(() => jest.advanceTimersByTime(4000));
+  expect(screen.queryByText("Saved")).toBeNull();
+});

@@ -1,0 +1,34 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+
+import { RoundButton } from "../ui";
+import { FieldFrame } from "./FieldFrame";
+import { InputBox } from "./InputBox";
+import { MomentInput } from "./MomentInput";
+
+export function TimeField(props) {
+  return <MomentField mode="time" {...props} />;
+}
+
+export function DateField(props) {
+  return <MomentField mode="date" {...props} />;
+}
+
+function MomentField({ hideLabel, hint, clearable, grow, style, ...input }) {
+  const { t } = useTranslation();
+  const { label, error, value, onChange } = input;
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
+      <InputBox error={error}>
+        <MomentInput {...input} />
+        {clearable && value ? (
+          <RoundButton
+            icon={X}
+            label={t("input.clear", { label })}
+            onPress={() => onChange(null)}
+          />
+        ) : null}
+      </InputBox>
+    </FieldFrame>
+  );
+}

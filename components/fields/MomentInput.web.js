@@ -1,0 +1,24 @@
+import { StyleSheet, unstable_createElement as createElement } from "react-native";
+
+import { useTheme } from "../../context/ThemeContext";
+import { useInputStyles } from "./InputBox";
+
+export function MomentInput({ mode, label, error, value, onChange, onBlur, min, max }) {
+  const { scheme } = useTheme();
+  const { control, text } = useInputStyles();
+  return createElement("input", {
+    type: mode,
+    "aria-label": label,
+    "aria-invalid": Boolean(error),
+    value: value ?? "",
+    min,
+    max,
+    onBlur,
+    onChange: (event) => onChange(event.target.value || null),
+    style: [control, text, styles.bare, { colorScheme: scheme }],
+  });
+}
+
+const styles = StyleSheet.create({
+  bare: { borderWidth: 0, boxSizing: "border-box", backgroundColor: "transparent" },
+});

@@ -1,0 +1,16 @@
+import { useTheme } from "../../context/ThemeContext";
+
+const KEEP_SIZE = { flexShrink: 0 };
+
+export function Icon({ icon: Glyph, size = 20, tone = "text", strokeWidth = 2.2 }) {
+  const { colors } = useTheme();
+  return (
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colors[tone]}
+      strokeWidth={strokeWidth}
+      style={KEEP_SIZE}
+    />
+  );
+}

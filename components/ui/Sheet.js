@@ -1,0 +1,119 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { motion, radius, shadows, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { usePrefersCalm } from "../../hooks/usePrefersCalm";
+import { RoundButton } from "./RoundButton";
+import { Column, Row } from "./Stack";
+import { Words } from "./Words";
+
+export function Sheet({ visible = true, ...rest }) {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ title, label = title, onClose, footer, scroll = true, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const prefersCalm = usePrefersCalm();
+  // Not a Pressable, which would take the keyboard's focus when the sheet opens.
+  const closeOnTap = Platform.select({
+    web: { onClick: onClose },
+    default: { onStartShouldSetResponder: () => true, onResponderRelease: onClose },
+  });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={Platform.select({ web: "none", default: "fade" })}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim} {...closeOnTap} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isWide ? styles.floating : { paddingBottom: insets.bottom },
+            !scroll && styles.tall,
+            !prefersCalm && styles.rising,
+          ]}
+        >
+          <Row justify="flex-end" style={styles.header}>
+            {title ? (
+              <Words variant="step" heading={2} grow>
+                {title}
+              </Words>
+            ) : null}
+            {onClose && <RoundButton icon={X} label={t("close")} onPress={onClose} />}
+          </Row>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <Column grow style={styles.fixedBody}>
+              {children}
+            </Column>
+          )}
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
+  centred: { justifyContent: "center" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.sheet,
+    borderTopLeftRadius: radius.child,
+    borderTopRightRadius: radius.child,
+    backgroundColor: colors.card,
+    boxShadow: shadows.lifted,
+  },
+  floating: { borderRadius: radius.child, marginBottom: space.lg },
+  tall: { height: 640 },
+  rising: Platform.select({
+    web: {
+      animationKeyframes: { from: { transform: `translateY(${space.huge}px)` } },
+      animationDuration: `${motion.quick}ms`,
+      animationTimingFunction: "ease-out",
+    },
+    default: {},
+  }),
+  header: {
+    minHeight: sizes.target + space.lg,
+    paddingTop: space.md,
+    paddingStart: space.xl,
+    paddingEnd: space.sm,
+  },
+  body: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
+  fixedBody: { paddingHorizontal: space.xl, paddingTop: space.xs },
+  footer: { padding: space.xl, paddingTop: space.xs },
+}));

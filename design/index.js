@@ -1,0 +1,10 @@
+export { childColors, confettiColors, palettes, tones } from "./colors";
+export { fontFiles, fonts } from "./fonts";
+export { motion } from "./motion";
+export { radius } from "./radius";
+export { shadows } from "./shadows";
+export { breakpoints, sizes } from "./sizes";
+export { space } from "./space";
+export { textScale } from "./textScale";
+export { themeFor } from "./themes";
+export { typography } from "./typography";

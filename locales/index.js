@@ -1,0 +1,51 @@
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import account from "./en/account.json";
+import approvals from "./en/approvals.json";
+import checklist from "./en/checklist.json";
+import child from "./en/child.json";
+import common from "./en/common.json";
+import diary from "./en/diary.json";
+import errors from "./en/errors.json";
+import premium from "./en/premium.json";
+import puzzles from "./en/puzzles.json";
+import reminders from "./en/reminders.json";
+import routines from "./en/routines.json";
+import settings from "./en/settings.json";
+import shop from "./en/shop.json";
+import stats from "./en/stats.json";
+import today from "./en/today.json";
+import trophies from "./en/trophies.json";
+
+const en = {
+  account,
+  approvals,
+  checklist,
+  child,
+  common,
+  diary,
+  errors,
+  premium,
+  puzzles,
+  reminders,
+  routines,
+  settings,
+  shop,
+  stats,
+  today,
+  trophies,
+};
+
+export const i18n = createInstance();
+
+// Hermes has no Intl.PluralRules. Without it i18next tells only one from many, which suits English.
+i18n.use(initReactI18next).init({
+  resources: { en },
+  lng: "en",
+  fallbackLng: "en",
+  defaultNS: "common",
+  fallbackNS: "common",
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
