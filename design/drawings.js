@@ -49,6 +49,9 @@ const FOLDED_WING =
   shape("M64 62c2 12-10 21-29 15 3-12 16-23 29-15z", FEATHER) +
   line("M46 70l2 6M53 66l2 8", BARK, 2.2);
 const RAISED_WING = shape("M62 68C50 72 36 62 33 44c13-1 29 6 29 24z", "#7C4829");
+const WAVING_WING =
+  shape("M59 69C45 67 33 54 31 40q4-3 8 2-3-9 0-14 5 0 8 7 0-9 5-11c9 11 14 31 7 45z", "#D39A62") +
+  line("M39 42q5 10 12 16M47 35q3 11 8 19", FEATHER, 1.8);
 const SHUT_BEAK = shape("M95 45l15 4-14 5z", BEAK);
 const OPEN_BEAK = shape("M95 45l14-3-12 8 11 4-12 1z", BEAK);
 const OPEN_EYE = dot(82, 48, 4.2, INK) + dot(83.4, 46.6, 1.3, "#FFFFFF");
@@ -81,8 +84,8 @@ export const wrenDrawings = {
   cheering: pose(LEGS, bird({ wing: RAISED_WING, beak: OPEN_BEAK, eye: HAPPY_EYE })),
   waving: pose(
     LEGS,
-    bird({ wing: shape("M60 70C46 64 40 44 47 25c13 8 22 29 13 45z", "#7C4829"), beak: OPEN_BEAK }),
-    line("M41 19q5-5 12-3M39 13q8-7 18-3", AIR, 2),
+    bird({ wing: WAVING_WING, beak: OPEN_BEAK }),
+    line("M42 20q6-5 13-3M40 14q9-7 19-3", AIR, 2),
   ),
   sleeping: pose(
     moved("translate(0 7)", bird({ eye: line("M77 47q4.5 5 9 0", INK, 2.6) })),

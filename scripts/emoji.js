@@ -15,12 +15,16 @@ const names = new Map(
   ]),
 );
 
+// These are drawn in near black, which a dark card would swallow.
+const REPAINTED = { "🐾": "#A56953", "♟": "#8F8477", "🎶": "#8D65C5" };
+
 const art = {};
 for (const entry of EMOJI_CATALOGUE) {
   const emoji = plainEmoji(entry.emoji);
   const icon = collection.icons[names.get(emoji)];
   if (!icon) throw new Error(`Fluent Emoji has no picture for ${emoji} (${entry.name}).`);
-  art[emoji] = icon.body.replaceAll('"', "'");
+  const body = icon.body.replace(/#[\da-f]{3,6}\b/gi, (color) => REPAINTED[emoji] ?? color);
+  art[emoji] = body.replaceAll('"', "'");
 }
 
 await writeFile(

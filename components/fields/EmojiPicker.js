@@ -9,7 +9,7 @@ import { Chip, Sheet } from "../ui";
 import { EmojiGrid } from "./EmojiGrid";
 import { TextField } from "./TextField";
 
-export function EmojiPicker({ visible, title, onClose, ...rest }) {
+export function EmojiPicker({ visible = true, title, onClose, ...rest }) {
   const { t } = useTranslation();
   return (
     <Sheet visible={visible} title={title ?? t("emoji.title")} onClose={onClose} scroll={false}>

@@ -14,9 +14,9 @@ export function DateField(props) {
   return <MomentField mode="date" {...props} />;
 }
 
-function MomentField({ hideLabel, hint, clearable, grow, style, ...input }) {
+function MomentField({ hideLabel, hint, grow, style, ...input }) {
   const { t } = useTranslation();
-  const { label, error, value, onChange } = input;
+  const { label, error, value, onChange, clearable } = input;
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
       <InputBox error={error}>

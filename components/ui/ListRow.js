@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "../../design";
+import { radius, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Emoji } from "./Emoji";
 import { Icon } from "./Icon";
@@ -21,6 +21,7 @@ export function ListRow({
   trailing,
   action,
   danger,
+  large,
   chevron,
   style,
   ...rest
@@ -43,7 +44,7 @@ export function ListRow({
       {icon && <Icon icon={icon} size={22} tone={danger ? "danger" : "accent"} />}
       <View style={[styles.wrapping, styles.middle]}>
         <View style={[styles.stretch, { flexBasis: titleWidth }]}>
-          <Words variant="strong" tone={danger ? "danger" : "text"}>
+          <Words variant={large ? "section" : "strong"} tone={danger ? "danger" : "text"}>
             {title}
           </Words>
           {subtitle ? (
@@ -76,10 +77,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
     minHeight: 56,
+    borderRadius: radius.sm,
     paddingVertical: space.md,
   },
   wrapping: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
   middle: { flex: 1, rowGap: space.xs },
   stretch: { flexGrow: 1, flexShrink: 1 },
-  action: { maxWidth: "100%", paddingVertical: space.sm },
+  action: { marginStart: "auto", maxWidth: "100%", paddingVertical: space.sm },
 });

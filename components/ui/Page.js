@@ -20,7 +20,7 @@ export function Page({
   ...header
 }) {
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const tabBarEdge = isWide ? "left" : "bottom";
   const edges = ALL_EDGES.filter((edge) => !inTabs || edge !== tabBarEdge);
   const column = [
@@ -33,7 +33,9 @@ export function Page({
   return (
     <KeyboardAvoidingView role="main" behavior="padding" testID={testID} style={styles.page}>
       <SafeAreaView edges={edges} style={styles.fill}>
-        {Object.values(header).some(Boolean) && <PageHeader style={column} {...header} />}
+        {Object.values(header).some(Boolean) && (
+          <PageHeader style={[column, isWide && !isShort && styles.tallHeader]} {...header} />
+        )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -61,6 +63,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   column: { alignSelf: "center", width: "100%", paddingHorizontal: space.lg },
   roomy: { paddingHorizontal: space.xxl },
+  tallHeader: { paddingTop: space.xl, paddingBottom: space.md },
   body: { paddingTop: space.xs },
   scrolling: { flexGrow: 1, paddingBottom: space.xxl },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline },

@@ -9,10 +9,12 @@ import { useLayout } from "../../hooks/useLayout";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
 import { RoundButton } from "./RoundButton";
 import { Column, Row } from "./Stack";
+import { ToastHost } from "./ToastHost";
 import { Words } from "./Words";
 
-export function Sheet({ visible = true, ...rest }) {
-  return visible ? <OpenSheet {...rest} /> : null;
+// With no `visible` prop, a sheet is open for as long as it is mounted.
+export function Sheet(props) {
+  return "visible" in props && !props.visible ? null : <OpenSheet {...props} />;
 }
 
 function OpenSheet({ title, label = title, onClose, footer, scroll = true, children }) {
@@ -43,6 +45,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
         style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
       >
         <View
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
@@ -80,6 +83,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
           )}
         </View>
       </KeyboardAvoidingView>
+      <ToastHost inSheet />
     </Modal>
   );
 }
@@ -96,6 +100,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.child,
     backgroundColor: colors.card,
     boxShadow: shadows.lifted,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   floating: { borderRadius: radius.child, marginBottom: space.lg },
   tall: { height: 640 },

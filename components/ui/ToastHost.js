@@ -1,6 +1,7 @@
-import { useEffect } from "react";
+import { useEffect, useId } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, shadows, sizes, space } from "../../design";
@@ -14,10 +15,28 @@ const TIME_TO_ACT_MS = 4000;
 const MS_PER_LETTER = 40;
 const ABOVE_TAB_BAR = 88;
 
-export function ToastHost() {
+// A sheet covers the app's own host, so each has one too, and only the front one shows the toast.
+const useSheetHosts = create(() => ({ ids: [] }));
+
+function useIsInFront(inSheet) {
+  const id = useId();
+  useEffect(() => {
+    if (!inSheet) return;
+    useSheetHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useSheetHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id, inSheet]);
+  return useSheetHosts(({ ids }) => (inSheet ? ids.at(-1) === id : ids.length === 0));
+}
+
+export function ToastHost({ inSheet }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const isInFront = useIsInFront(inSheet);
+  const toast = useToast((state) => (isInFront ? state.toast : null));
+  const place = inSheet
+    ? { top: insets.top + space.md }
+    : { bottom: insets.bottom + ABOVE_TAB_BAR };
 
   useEffect(() => {
     if (!toast) return;
@@ -34,7 +53,7 @@ export function ToastHost() {
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+    <View aria-live="polite" style={[styles.host, place]}>
       {toast && (
         <View testID="toast" style={styles.toast}>
           <View style={styles.message}>

@@ -1,11 +1,12 @@
 import { expect, jest, test } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import {
   Button,
   ConfirmSheet,
   Keypad,
   Page,
+  Sheet,
   TabBar,
   ToastHost,
   Toggle,
@@ -88,4 +89,23 @@ test("a toast leaves when its action is taken, or by itself", () => {
   expect(screen.getByText("Saved")).toBeTruthy();
   act(() => jest.advanceTimersByTime(4000));
   expect(screen.queryByText("Saved")).toBeNull();
+});
+
+test("a toast shows once, over an open sheet, and outlives it", () => {
+  function Screen({ isOpen }) {
+    return (
+      <>
+        <Sheet visible={isOpen} title="Give coins" />
+        <ToastHost />
+      </>
+    );
+  }
+  renderThemed(<Screen isOpen />);
+  act(() => showToast({ message: "Not saved" }));
+  expect(screen.getAllByText("Not saved", { includeHiddenElements: true })).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Sheet)).getByText("Not saved")).toBeTruthy();
+
+  screen.rerender(<Screen />);
+  expect(screen.queryByText("Give coins")).toBeNull();
+  expect(screen.getByText("Not saved")).toBeTruthy();
 });
