@@ -25,11 +25,16 @@ export async function toSquareJpeg(bytes) {
   const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > LIMITS.imagePixels) throw new ApiError("image_too_large");
 
+  // The crop alone decodes only the middle, and would miss a file that is cut off below it.
+  const whole = image.clone().resize(64, 64, { fit: "fill" }).raw();
   const side = Math.min(width, height, LONGEST_SIDE);
   const square = image
     .rotate()
     .resize(side, side)
     .flatten({ background: "white" })
     .jpeg({ quality: 85 });
-  return inTurn(() => square.toBuffer()).catch(refuseUnreadable);
+  return inTurn(async () => {
+    await whole.toBuffer();
+    return square.toBuffer();
+  }).catch(refuseUnreadable);
 }

@@ -1,0 +1,140 @@
+import { randomUUID } from "node:crypto";
+import { readdir } from "node:fs/promises";
+import path from "node:path";
+import { beforeEach, expect, test } from "@jest/globals";
+import sharp from "sharp";
+import { LIMITS } from "../../domain/limits.js";
+import { apiClient, newCoParent, newFamily } from "../../test/apiClient.js";
+import { serverForTests } from "../../test/serverForTests.js";
+
+const server = serverForTests();
+let family;
+let puzzle;
+
+beforeEach(async () => {
+  family = await newFamily(server);
+  puzzle = await family.addPuzzle();
+});
+
+const CORNERS = ["#f00", "#0f0", "#00f", "#ff0"];
+
+function svg(width, height, colors = CORNERS, columns = 2) {
+  const cells = colors.map(
+    (fill, i) =>
+      `<rect x="${i % columns}" y="${Math.floor(i / columns)}" width="1" height="1" fill="${fill}"/>`,
+  );
+  const viewBox = `0 0 ${columns} ${colors.length / columns}`;
+  return Buffer.from(
+    `<svg width="${width}" height="${height}" viewBox="${viewBox}" preserveAspectRatio="none">${cells.join("")}</svg>`,
+  );
+}
+
+const photo = () => sharp(svg(300, 200)).jpeg().toBuffer();
+const blank = (width, height, background) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+async function store(bytes) {
+  const { body } = await family.upload(puzzle.id, await bytes);
+  return (await family.get(body.imagePath)).body;
+}
+
+async function cornersOf(jpeg) {
+  const pixels = await sharp(jpeg).resize(2, 2).raw().toBuffer();
+  const digits = [...pixels].map((channel) => (channel > 127 ? "f" : "0")).join("");
+  return digits.match(/.../g).map((color) => `#${color}`);
+}
+
+// How a camera stores an upright scene under each EXIF orientation: mirrored, then turned.
+test.each([
+  [1, false, 0],
+  [2, true, 0],
+  [3, false, 180],
+  [4, true, 180],
+  [5, true, 270],
+  [6, false, 270],
+  [7, true, 90],
+  [8, false, 90],
+])("a photo in orientation %i comes out upright", async (orientation, mirrored, angle) => {
+  const scene = await sharp(svg(300, 200)).flop(mirrored).toBuffer();
+  const taken = sharp(scene).rotate(angle).withMetadata({ orientation }).jpeg().toBuffer();
+  expect(await cornersOf(await store(taken))).toEqual(CORNERS);
+});
+
+test("no metadata survives, such as where the photo was taken", async () => {
+  const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } };
+  const tagged = await sharp(svg(2000, 1500)).withExif(gps).jpeg().toBuffer();
+  expect((await sharp(tagged).metadata()).exif).toBeDefined();
+
+  const stored = await sharp(await store(tagged)).metadata();
+  expect(stored).toMatchObject({ format: "jpeg", width: 1200, height: 1200 });
+  expect([stored.exif, stored.xmp, stored.icc]).toEqual([undefined, undefined, undefined]);
+});
+
+test.each([
+  ["the middle of a panorama", sharp(svg(6000, 400, CORNERS.slice(0, 3), 3)).webp(), 400, "#0f0"],
+  ["a single pixel", blank(1, 1, "#f00").png(), 1, "#f00"],
+  ["a transparent PNG, on white", blank(50, 80, "#0000").png(), 50, "#fff"],
+])("%s is stored", async (_, image, side, color) => {
+  const stored = await store(image.toBuffer());
+  expect(await sharp(stored).metadata()).toMatchObject({ width: side, height: side });
+  expect(await cornersOf(stored)).toEqual(Array(4).fill(color));
+});
+
+test.each([
+  ["a text file named .jpg", () => "Dear diary", 400, "bad_image"],
+  ["an empty file", () => "", 400, "bad_image"],
+  ["a cut-off JPEG", async () => (await photo()).subarray(0, -300), 400, "bad_image"],
+  [
+    "a tall JPEG cut off below its middle",
+    async () => (await sharp(svg(200, 2000)).jpeg().toBuffer()).subarray(0, -200),
+    400,
+    "bad_image",
+  ],
+  ["an SVG", () => svg(100, 100), 400, "bad_image"],
+  ["a file over 10 MB", () => Buffer.alloc(LIMITS.imageBytes + 1), 413, "image_too_large"],
+  [
+    "a picture over 50 megapixels",
+    () => blank(7100, 7100, "#000").jpeg({ optimiseCoding: false }).toBuffer(),
+    413,
+    "image_too_large",
+  ],
+])("%s is refused", async (_, make, status, code) => {
+  expect(await family.upload(puzzle.id, await make())).toMatchObject({ status, code });
+  expect(await family.records("puzzles")).toMatchObject([{ imagePath: null }]);
+});
+
+test("a form without the image field, or cut short, is refused", async () => {
+  expect((await family.upload(puzzle.id, await photo(), "photo")).code).toBe("bad_image");
+  const headers = { "Content-Type": "multipart/form-data; boundary=x" };
+  const cut = await family.request(
+    "POST",
+    `/puzzles/${puzzle.id}/image`,
+    Buffer.from("--x\r\n"),
+    headers,
+  );
+  expect(cut.code).toBe("bad_image");
+});
+
+test("a picture is served to its own family only", async () => {
+  const { imagePath } = (await family.upload(puzzle.id, await photo())).body;
+  const [coParent, stranger] = [await newCoParent(server, family), await newFamily(server)];
+
+  expect(await coParent.records("puzzles")).toMatchObject([{ imagePath }]);
+  expect((await coParent.get(imagePath)).headers.get("Content-Type")).toBe("image/jpeg");
+  expect((await stranger.get(imagePath)).status).toBe(404);
+  expect((await apiClient(server).get(imagePath)).status).toBe(401);
+  expect((await stranger.upload(puzzle.id, await photo())).status).toBe(404);
+});
+
+test("no file outlives its use", async () => {
+  const files = () => readdir(path.join(server.mediaDir, family.familyId));
+  await Promise.all(
+    [puzzle.id, puzzle.id, randomUUID()].map(async (id) => family.upload(id, await photo())),
+  );
+  const [{ imagePath }] = await family.records("puzzles");
+  expect(await files()).toEqual([path.basename(imagePath)]);
+
+  await family.run("puzzle.delete", { id: puzzle.id });
+  expect((await family.upload(puzzle.id, await photo())).status).toBe(404);
+  expect(await files()).toEqual([]);
+});
