@@ -71,5 +71,11 @@ module.exports = defineConfig([
   {
     files: ["{server,dev,scripts,test,__tests__}/**", "**/*.cjs", "*.config.js"],
     languageOptions: { globals: globals.node },
+    rules: {
+      // Only the bundler needs each setting spelled out.
+      "expo/no-env-var-destructuring": "off",
+      // Playwright reads what a fixture needs from its parameter, even when that is nothing.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);

@@ -8,11 +8,13 @@ import child from "./en/child.json";
 import common from "./en/common.json";
 import diary from "./en/diary.json";
 import errors from "./en/errors.json";
+import pin from "./en/pin.json";
 import premium from "./en/premium.json";
 import puzzles from "./en/puzzles.json";
 import reminders from "./en/reminders.json";
 import routines from "./en/routines.json";
 import settings from "./en/settings.json";
+import shell from "./en/shell.json";
 import shop from "./en/shop.json";
 import stats from "./en/stats.json";
 import today from "./en/today.json";
@@ -26,11 +28,13 @@ const en = {
   common,
   diary,
   errors,
+  pin,
   premium,
   puzzles,
   reminders,
   routines,
   settings,
+  shell,
   shop,
   stats,
   today,

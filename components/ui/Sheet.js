@@ -1,8 +1,10 @@
 import X from "lucide-react-native/icons/x";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { InFrontContext } from "../../context/InFrontContext";
 import { themedStyles } from "../../context/ThemeContext";
 import { motion, radius, shadows, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";

@@ -1,0 +1,5 @@
+import { ChildPage } from "../../../../components/child";
+
+export default function Screen() {
+  return <ChildPage title="shop" />;
+}

@@ -1,0 +1,6 @@
+import { HandOverButton } from "../../../components/shell";
+import { Page } from "../../../components/ui";
+
+export default function Screen() {
+  return <Page inTabs title="shop" actions={<HandOverButton pill />} />;
+}

@@ -1,0 +1,3 @@
+export { ParentGate } from "./ParentGate";
+export { PinCheck } from "./PinCheck";
+export { PinEntry } from "./PinEntry";

@@ -1,0 +1,3 @@
+export function PuzzleShelf() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function SecretGate({ children }) {
+  return children;
+}
+
+export function SecretField() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeZoneBanner() {
+  return null;
+}

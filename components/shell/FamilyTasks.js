@@ -1,0 +1,52 @@
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import { useTranslation } from "react-i18next";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { FamilyProvider, useFamilyState } from "../../context/FamilyContext";
+import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
+import { useOutsideUpkeep } from "../../hooks/outside/useOutsideUpkeep";
+import { usePhotoSync } from "../../hooks/puzzles/usePhotoSync";
+import { useFamily } from "../../hooks/useRecords";
+import { useSyncLoop } from "../../hooks/useSyncLoop";
+import { Banner } from "../ui";
+
+/** What goes on for as long as a family is open, whichever screen shows. */
+export function FamilyTasks() {
+  return (
+    <FamilyProvider>
+      <Syncing />
+    </FamilyProvider>
+  );
+}
+
+function Syncing() {
+  useSyncLoop();
+  return useFamily() ? (
+    <>
+      <Upkeep />
+      <StorageWarning />
+    </>
+  ) : null;
+}
+
+function Upkeep() {
+  usePhotoSync();
+  useKeyUpkeep();
+  useOutsideUpkeep();
+  return null;
+}
+
+function StorageWarning() {
+  const { t } = useTranslation("shell");
+  if (!useFamilyState((state) => state.isStorageFailing)) return null;
+  return (
+    <SafeAreaView edges={["left", "right", "bottom"]}>
+      <Banner
+        tone="danger"
+        icon={HardDrive}
+        title={t("storageFull.title")}
+        message={t("storageFull.message")}
+      />
+    </SafeAreaView>
+  );
+}

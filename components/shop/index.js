@@ -1,0 +1,3 @@
+export function SavingGoal() {
+  return null;
+}

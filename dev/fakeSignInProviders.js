@@ -1,0 +1,3 @@
+export function createFakeSignInProviders() {
+  return { apple: null, google: null };
+}

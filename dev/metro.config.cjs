@@ -1,0 +1,3 @@
+const release = require("../metro.config.cjs");
+
+module.exports = { ...release, projectRoot: __dirname, watchFolders: [release.projectRoot] };

@@ -1,0 +1,64 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import isEqual from "fast-deep-equal";
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { goBack } from "../services/navigation";
+import { newId } from "../services/random";
+import { useCommand } from "./useCommand";
+
+export function useSchemaForm(schema, defaultValues) {
+  return useForm({ resolver: standardSchemaResolver(schema), defaultValues });
+}
+
+/**
+ * A screen that edits `record`, or makes one from `blank`, with the command's own schema. Only the
+ * fields that changed are sent, so another parent's edit to the rest holds.
+ */
+export function useEditor({ command, schema, record, blank, hasOtherEdits = false, onSaved }) {
+  const send = useCommand();
+  const [{ id, before }] = useState(() => ({ id: record?.id ?? newId(), before: record }));
+  const fields = Object.keys(schema.shape);
+  const form = useSchemaForm(schema, pick(before ?? blank, fields));
+  const exit = useGuardedExit(form.formState.isDirty || hasOtherEdits);
+
+  const save = form.handleSubmit(async (values) => {
+    const changed = fields.filter((name) => !isEqual(values[name], before?.[name]));
+    const isSaved = changed.length === 0 || (await send(command, { id, ...pick(values, changed) }));
+    if (!isSaved) return;
+    await onSaved?.({ id, ...values });
+    exit.leave();
+  });
+
+  return { id, isNew: !before, form, control: form.control, save, exit };
+}
+
+/** Asks before a screen with unsaved edits is left, by any button or gesture. */
+export function useGuardedExit(hasEdits) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  const isLeaving = useRef(false);
+
+  usePreventRemove(hasEdits, ({ data }) => {
+    if (isLeaving.current) navigation.dispatch(data.action);
+    else setHeldAction(data.action);
+  });
+
+  return {
+    isAsking: heldAction !== null,
+    stay: () => setHeldAction(null),
+    discard: () => navigation.dispatch(heldAction),
+
+    /** Leaves without asking, as after a save or a delete. */
+    leave(go = goBack) {
+      isLeaving.current = true;
+      go();
+    },
+  };
+}
+
+function pick(source, names) {
+  return Object.fromEntries(names.map((name) => [name, source[name]]));
+}

@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so a cold start pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// Public settings are written into the bundle, so a cached build must not outlive them.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")),
+);
+
+module.exports = config;
