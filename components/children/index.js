@@ -1,0 +1,1 @@
+export { ChildFields } from "./ChildFields";
