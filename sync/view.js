@@ -1,7 +1,6 @@
 import isEqual from "fast-deep-equal";
 
 import { runCommand } from "../domain/commands/index.js";
-import { Refusal } from "../domain/refusal.js";
 import { isKeptOnDevice, TABLES, WAITING_STATUS } from "../domain/tables.js";
 import { beginTransaction } from "./memoryTables.js";
 
@@ -11,16 +10,14 @@ export async function withCommand(tables, mutation, context) {
   return tx.tables();
 }
 
-/** A command that no longer fits is left out of the view. The server still gets to judge it. */
+/**
+ * A command that no longer fits is left out of the view, and the server still gets to judge it. That
+ * goes for any failure: a cache that a crash left half written must not keep the app from opening.
+ */
 export async function withOutbox(confirmed, mutations, context) {
-  if (!confirmed.families.has(context.familyId)) return confirmed;
   let tables = confirmed;
   for (const mutation of mutations) {
-    try {
-      tables = await withCommand(tables, mutation, context);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
+    tables = await withCommand(tables, mutation, context).catch(() => tables);
   }
   return tables;
 }
