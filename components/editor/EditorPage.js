@@ -1,3 +1,4 @@
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../services/navigation";
@@ -5,16 +6,16 @@ import { Button, Page } from "../ui";
 import { DiscardSheet } from "./DiscardSheet";
 
 export function EditorPage({ editor, children, ...page }) {
-  const { t } = useTranslation();
-  const { isSubmitting } = editor.form.formState;
   return (
-    <Page
-      onClose={() => goBack()}
-      actions={<Button label={t("save")} busy={isSubmitting} onPress={() => editor.save()} />}
-      {...page}
-    >
+    <Page onClose={() => goBack()} actions={<SaveButton editor={editor} />} {...page}>
       {children}
       <DiscardSheet exit={editor.exit} />
     </Page>
   );
+}
+
+function SaveButton({ editor: { control, save } }) {
+  const { t } = useTranslation();
+  const { isSubmitting } = useFormState({ control });
+  return <Button label={t("save")} busy={isSubmitting} onPress={() => save()} />;
 }
