@@ -1,0 +1,31 @@
+import { partsOf, spanBefore } from "./spans.js";
+import { tally } from "./tally.js";
+
+/** A span's figures, those of its parts, and those of the span before when they can be compared. */
+export function overviewOf(view, span) {
+  const total = measure(view, span);
+  const earlierSpan = spanBefore(view, span);
+  const before = earlierSpan && measure(view, earlierSpan);
+  const isComparable = total.counted > 0 && before?.counted > 0 && !before.isCutShort;
+  return {
+    total,
+    parts: partsOf(view, span).map((part) => measure(view, part)),
+    before: isComparable ? before : null,
+  };
+}
+
+/** A span with its tally. It `isLocked` when the plan hides all of it, `isCutShort` when only some. */
+export function measure(view, span) {
+  const days = view.daysIn(span);
+  const hasDays = days.length > 0;
+  const hasLock = view.locksPartOf(span);
+  const isCutShort = hasLock && hasDays;
+  return {
+    ...span,
+    from: isCutShort ? view.shown.from : span.from,
+    hasDays,
+    isCutShort,
+    isLocked: hasLock && !hasDays,
+    ...tally(days),
+  };
+}
