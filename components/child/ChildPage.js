@@ -1,26 +1,36 @@
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { useChild } from "../../hooks/useChild";
-import { Avatar, CoinPill, Page, Touchable } from "../ui";
+import { useLayout } from "../../hooks/useLayout";
+import { Row, Words } from "../ui";
+import { BackButton } from "./BackButton";
+import { Balance } from "./Balance";
+import { ChildFrame } from "./ChildFrame";
+import { SwitchAvatar } from "./SwitchAvatar";
 
-export function ChildPage({ title, onBack, footer, scroll, children }) {
-  const { t } = useTranslation("child");
-  const child = useChild();
-  const avatar = (
-    <Touchable label={t("switch", { name: child.name })} onPress={() => router.dismissTo("/who")}>
-      <Avatar child={child} size={56} />
-    </Touchable>
+const SPACER = { flex: 1 };
+
+/** A child's tab, or with `onBack` a page above the tabs. Other props are ChildFrame's. */
+export function ChildPage({ title, onBack, children, ...frame }) {
+  const { isWide, isNarrow, isLargeText } = useLayout();
+  const isCrowded = !isWide && (isLargeText || (isNarrow && Boolean(onBack)));
+  const isSnug = !isWide && (isNarrow || isLargeText || Boolean(onBack));
+  const heading = (
+    <Words variant={isSnug ? "step" : "title"} heading={1} grow={!isCrowded}>
+      {title}
+    </Words>
+  );
+  const header = (
+    <Row gap={isSnug ? "sm" : "md"}>
+      {onBack && <BackButton onPress={onBack} />}
+      <SwitchAvatar />
+      {isCrowded ? <View style={SPACER} /> : heading}
+      <Balance />
+    </Row>
   );
   return (
-    <Page
-      wide
-      inTabs={!onBack}
-      {...{ title, onBack, footer, scroll }}
-      leading={avatar}
-      actions={<CoinPill size="large" amount={child.coinBalance} />}
-    >
+    <ChildFrame inTabs={!onBack} header={header} {...frame}>
+      {isCrowded && heading}
       {children}
-    </Page>
+    </ChildFrame>
   );
 }

@@ -1,0 +1,1 @@
+export { ChecklistPreview } from "./ChecklistPreview";

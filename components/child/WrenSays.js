@@ -1,0 +1,62 @@
+import { View } from "react-native";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { radius, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { Wren } from "../art";
+import { Column, Row, Words } from "../ui";
+import { SayButton } from "./SayButton";
+
+/** The wren with a speech bubble, which a child who can't read yet can have read out. */
+export function WrenSays({ message, detail, pose = "standing", ...rest }) {
+  const styles = useStyles();
+  const { isLargeText, isWide } = useLayout();
+  const isStacked = isLargeText && !isWide;
+  const wren = <Wren pose={pose} size={64} />;
+  const speaker = <SayButton tone="plain" words={[message, detail].filter(Boolean).join(" ")} />;
+  const words = (
+    <Column gap="xs" grow style={styles.words}>
+      <Words variant="childLabel">{message}</Words>
+      {detail ? <Words variant="lead">{detail}</Words> : null}
+    </Column>
+  );
+
+  return isStacked ? (
+    <Column gap="xs" {...rest}>
+      <Row justify="space-between">
+        {wren}
+        {speaker}
+      </Row>
+      <Row style={styles.bubble}>{words}</Row>
+    </Column>
+  ) : (
+    <Row {...rest}>
+      {wren}
+      <Row gap="none" grow style={styles.bubble}>
+        <View style={styles.tail} />
+        {words}
+        {speaker}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bubble: {
+    minHeight: sizes.childTarget,
+    borderRadius: radius.xl,
+    backgroundColor: colors.coinSoft,
+  },
+  words: { paddingVertical: space.md, paddingStart: space.lg, paddingEnd: space.xs },
+  tail: {
+    position: "absolute",
+    top: "50%",
+    left: -6,
+    width: 16,
+    height: 16,
+    marginTop: -8,
+    borderRadius: 3,
+    backgroundColor: colors.coinSoft,
+    transform: [{ rotate: "45deg" }],
+  },
+}));
