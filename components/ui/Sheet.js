@@ -9,6 +9,7 @@ import { themedStyles } from "../../context/ThemeContext";
 import { motion, radius, shadows, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { RoundButton } from "./RoundButton";
 import { Column, Row } from "./Stack";
 import { ToastHost } from "./ToastHost";
@@ -86,6 +87,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
         </View>
       </KeyboardAvoidingView>
       <ToastHost inSheet />
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -8,6 +8,7 @@ export { ChunkyButton } from "./ChunkyButton";
 export { ChunkyCard } from "./ChunkyCard";
 export { CoinPill } from "./CoinPill";
 export { ConfirmSheet } from "./ConfirmSheet";
+export { DoubleTapGuard } from "./DoubleTapGuard";
 export { Emoji } from "./Emoji";
 export { EmojiTile } from "./EmojiTile";
 export { Grid } from "./Grid";
