@@ -1,8 +1,17 @@
 /** A PushService whose alerts come from `send`, which keeps each one in `sent`. */
 export function createFakePush() {
-  const token = `fake-${Math.random().toString(36).slice(2)}`;
   const listeners = new Set();
   const sent = [];
+  let token = null;
+
+  async function register() {
+    token ??= `fake-${Math.random().toString(36).slice(2)}`;
+    return token;
+  }
+
+  async function unregister() {
+    token = null;
+  }
 
   function onReceive(listener) {
     listeners.add(listener);
@@ -14,5 +23,5 @@ export function createFakePush() {
     for (const listener of listeners) listener({ data, tapped });
   }
 
-  return { register: async () => token, onReceive, send, sent };
+  return { register, unregister, onReceive, send, sent };
 }

@@ -1,7 +1,7 @@
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { addDays, dayOf } from "./days.js";
 import { isHandedIn } from "./runs.js";
-import { listed } from "./tables.js";
+import { isListed, listed } from "./tables.js";
 import { buildTimeline } from "./timeline.js";
 
 // iOS keeps this many pending notifications, and drops the rest without a word.
@@ -10,14 +10,14 @@ const MOST_PENDING = 64;
 const DAYS_AHEAD = 2 * 365;
 
 /**
- * The coming reminders, soonest first, one for each distinct time: { at, date, due }, where `due`
+ * The coming reminders, soonest first, one for each distinct time: { at, due }, where `due`
  * lists { routine, children }. Each is dated, because a repeating trigger cannot skip the day on
  * which a routine is already done. The last has nothing due: it asks for the app to be opened, so
  * that more can be planned.
  */
 export function planReminders({ timeZone, children, routines, daysOff, history }, now) {
   const today = dayOf(now, timeZone);
-  const reminding = listed(routines).filter((routine) => routine.active && routine.reminderTime);
+  const reminding = listed(routines).filter(hasReminder);
   const schedules = listed(children)
     .filter((child) => reminding.some((routine) => routine.childIds.includes(child.id)))
     .map((child) => ({
@@ -41,12 +41,16 @@ export function planReminders({ timeZone, children, routines, daysOff, history }
     for (const time of times) {
       const at = fromZonedTime(`${date}T${time}`, timeZone).toISOString();
       if (at <= now) continue;
-      if (plan.length === MOST_PENDING - 1) return [...plan, { at, date, due: [] }];
+      if (plan.length === MOST_PENDING - 1) return [...plan, { at, due: [] }];
       const due = dueThatDay.filter(({ routine }) => routine.reminderTime === time);
-      plan.push({ at, date, due });
+      plan.push({ at, due });
     }
   }
   return plan;
+}
+
+export function hasReminder(routine) {
+  return isListed(routine) && routine.active && Boolean(routine.reminderTime);
 }
 
 function stillToDo(routines, schedules, date) {

@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
-import { t } from "i18next";
 import { Linking, Platform } from "react-native";
+
+import { i18n } from "../locales";
+import { createReconciler } from "./reconciler";
 import { isPush, listenForTaps } from "./taps";
 
 const CHANNELS = ["reminders", "approvals"];
@@ -9,7 +11,7 @@ const CHANNELS = ["reminders", "approvals"];
  * The device's own notifications.
  *   permission(), askPermission()  resolve to "granted", "denied" or "undetermined"
  *   openSettings()                 null where the app cannot open them
- *   schedule({ id, at, title, body, data }), cancel(id), cancelAll()
+ *   setPending(notifications)      leaves only these to ring: { id, at, title, body, data }
  *   dismissAll()                   clears those already shown
  *   onTap(listener)                gives a tapped notification's data; returns a way to stop
  */
@@ -27,9 +29,11 @@ export function createNotifier() {
     permission,
     askPermission,
     openSettings: () => Linking.openSettings(),
-    schedule,
-    cancel: Notifications.cancelScheduledNotificationAsync,
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    setPending: createReconciler({
+      schedule,
+      cancel: Notifications.cancelScheduledNotificationAsync,
+      cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    }),
     dismissAll: Notifications.dismissAllNotificationsAsync,
     onTap: (listener) => listenForTaps((notification) => !isPush(notification), listener),
   };
@@ -40,7 +44,7 @@ async function openChannels() {
   if (Platform.OS !== "android") return;
   for (const channel of CHANNELS) {
     await Notifications.setNotificationChannelAsync(channel, {
-      name: t(`notifications:channels.${channel}`),
+      name: i18n.t(`reminders:channels.${channel}`),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

@@ -5,20 +5,17 @@ const TOO_LATE_MS = 15 * 60_000;
 /** A browser cannot schedule notifications, so these ring only while the app is open. */
 export function createNotifier() {
   if (!globalThis.Notification) return null;
-  const pending = new Map();
   const shown = new Set();
   const tapListeners = new Set();
+  let pending = [];
   let timer;
 
   function ringWhatIsDue() {
     clearTimeout(timer);
     const now = Date.now();
-    for (const notification of pending.values()) {
-      if (notification.at > now) continue;
-      pending.delete(notification.id);
-      if (now - notification.at < TOO_LATE_MS) show(notification);
-    }
-    const waits = [...pending.values()].map(({ at }) => at - now);
+    pending.filter(({ at }) => at <= now && now - at < TOO_LATE_MS).forEach(show);
+    pending = pending.filter(({ at }) => at > now);
+    const waits = pending.map(({ at }) => at - now);
     if (waits.length > 0) timer = setTimeout(ringWhatIsDue, Math.min(...waits, LONGEST_WAIT_MS));
   }
 
@@ -54,12 +51,10 @@ export function createNotifier() {
     permission: async () => statusOf(Notification.permission),
     askPermission: async () => statusOf(await Notification.requestPermission()),
     openSettings: null,
-    async schedule(notification) {
-      pending.set(notification.id, notification);
+    async setPending(notifications) {
+      pending = notifications;
       ringWhatIsDue();
     },
-    cancel: async (id) => pending.delete(id),
-    cancelAll: async () => pending.clear(),
     dismissAll,
     onTap(listener) {
       tapListeners.add(listener);

@@ -1,10 +1,12 @@
 import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
+
 import { dataOf, isPush, listenForTaps } from "./taps";
 
 /**
  * PushService: alerts from the server.
  *   register()           resolves to this device's APNs or FCM token, or null if it has none
+ *   unregister()         gives the token up
  *   onReceive(listener)  gives { data, tapped } for each alert that arrives while the app is open,
  *                        or is tapped; returns a way to stop
  */
@@ -27,5 +29,5 @@ export function createPushService() {
     };
   }
 
-  return { register, onReceive };
+  return { register, unregister: Notifications.unregisterForNotificationsAsync, onReceive };
 }

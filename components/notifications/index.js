@@ -1,0 +1,2 @@
+export { NotificationSettings } from "./NotificationSettings";
+export { ReminderBanner } from "./ReminderBanner";
