@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { FamilyProvider, useFamilyState } from "../../context/FamilyContext";
+import { useChecklistUpkeep } from "../../hooks/checklist/useChecklistUpkeep";
 import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
+import { useQuietWithoutFamily } from "../../hooks/notifications/useQuietWithoutFamily";
 import { useOutsideUpkeep } from "../../hooks/outside/useOutsideUpkeep";
 import { usePhotoSync } from "../../hooks/puzzles/usePhotoSync";
 import { useFamily } from "../../hooks/useRecords";
@@ -12,6 +14,7 @@ import { Banner } from "../ui";
 
 /** What goes on for as long as a family is open, whichever screen shows. */
 export function FamilyTasks() {
+  useQuietWithoutFamily();
   return (
     <FamilyProvider>
       <Syncing />
@@ -30,6 +33,7 @@ function Syncing() {
 }
 
 function Upkeep() {
+  useChecklistUpkeep();
   usePhotoSync();
   useKeyUpkeep();
   useOutsideUpkeep();

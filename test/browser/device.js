@@ -23,6 +23,7 @@ export async function openOnDevice(browser, family, path, options) {
     baseURL: url,
     viewport: SIZES.phone,
     locale: "en-US",
+    permissions: ["notifications"],
     timezoneId: family?.timeZone ?? "UTC",
     storageState: { origins: [{ origin: url, localStorage: storageOf(family, preferences) }] },
     ...contextOptions,
