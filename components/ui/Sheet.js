@@ -17,7 +17,10 @@ import { Words } from "./Words";
 
 // With no `visible` prop, a sheet is open for as long as it is mounted.
 export function Sheet(props) {
-  return "visible" in props && !props.visible ? null : <OpenSheet {...props} />;
+  // A modal floats over the whole app, so it steps aside when its own screen is covered.
+  const isInFront = use(InFrontContext);
+  const isOpen = !("visible" in props) || props.visible;
+  return isOpen && isInFront ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({ title, label = title, onClose, footer, scroll = true, children }) {

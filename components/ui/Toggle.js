@@ -5,7 +5,7 @@ import { radius } from "../../design";
 import { ListRow } from "./ListRow";
 
 // The whole row is the switch: one large target, and one stop for a screen reader.
-export function Toggle({ label, hint, value, onChange, icon, emoji, disabled }) {
+export function Toggle({ label, hint, value, onChange, icon, emoji, leading, disabled }) {
   const styles = useStyles();
   return (
     <ListRow
@@ -15,6 +15,7 @@ export function Toggle({ label, hint, value, onChange, icon, emoji, disabled }) 
       subtitle={hint}
       icon={icon}
       emoji={emoji}
+      leading={leading}
       disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={
