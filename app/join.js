@@ -1,5 +1,7 @@
-import { Page } from "../components/ui";
+import { InviteCodeStep, JoinAccountStep } from "../components/account";
+import { useJoin } from "../hooks/account/useJoin";
 
-export default function Screen() {
-  return <Page title="join" />;
+export default function JoinScreen() {
+  const { form, needsAccount, editCode } = useJoin();
+  return needsAccount ? <JoinAccountStep onBack={editCode} /> : <InviteCodeStep form={form} />;
 }

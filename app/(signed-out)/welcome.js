@@ -1,7 +1,36 @@
-import { Page } from "../../components/ui";
-import { useServices } from "../../context/ServicesContext";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
+import { EndedNotice, LinkLine } from "../../components/account";
+import { Button, Grid } from "../../components/ui";
+import { WelcomePage } from "../../components/welcome";
+import { useServices } from "../../context/ServicesContext";
+import { useServerConfig } from "../../hooks/useServerConfig";
+
+export default function WelcomeScreen() {
+  const { t } = useTranslation("account");
   const { WelcomeExtra } = useServices();
-  return <Page title="Pennywren">{WelcomeExtra && <WelcomeExtra />}</Page>;
+  // Asked for now, so that the next screen opens with its Apple and Google buttons in place.
+  useServerConfig();
+
+  return (
+    <WelcomePage>
+      <EndedNotice />
+      <Button large label={t("welcome.create")} onPress={() => router.push("/register")} />
+      <Grid minWidth={140} maxColumns={2} gap="sm">
+        <Button
+          variant="quiet"
+          label={t("signIn.action")}
+          onPress={() => router.push("/sign-in")}
+        />
+        <Button variant="quiet" label={t("join.link")} onPress={() => router.push("/join")} />
+      </Grid>
+      {WelcomeExtra && <WelcomeExtra />}
+      <LinkLine
+        message={t("welcome.free")}
+        label={t("privacy.title")}
+        onPress={() => router.push("/privacy")}
+      />
+    </WelcomePage>
+  );
 }

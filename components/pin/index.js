@@ -1,3 +1,4 @@
+export { NewPin } from "./NewPin";
 export { ParentGate } from "./ParentGate";
 export { PinCheck } from "./PinCheck";
 export { PinEntry } from "./PinEntry";

@@ -1,0 +1,68 @@
+import { View } from "react-native";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { radius, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { Wren } from "../art";
+import { Column, Page, Words } from "../ui";
+import { ScenePanel } from "../welcome";
+
+const DISC = 88;
+const HEIGHT_FOR_WREN = 700;
+
+/** A page on the way in: one narrow column, which a tablet shows with Welcome's scene. */
+export function AccountPage({ pose = "waving", title, message, children, ...page }) {
+  const styles = useStyles();
+  const { height, isWide, isShort, isLandscape, isLargeText } = useLayout();
+  const hasScene = isWide && !isShort;
+  const hasWren = pose && !hasScene && !isLargeText && height >= HEIGHT_FOR_WREN;
+
+  return (
+    <View style={[styles.frame, isLandscape && styles.sideBySide]}>
+      {hasScene && <ScenePanel heightShare={0.24} />}
+      <Page {...page}>
+        <Column gap="lg" style={[styles.column, hasScene && isLandscape && styles.centred]}>
+          {hasWren && (
+            <View style={styles.disc}>
+              <Wren pose={pose} size={DISC * 0.74} />
+            </View>
+          )}
+          {title ? (
+            <Column gap="xs">
+              <Words variant="title" heading={1} center>
+                {title}
+              </Words>
+              {message ? (
+                <Words tone="muted" center>
+                  {message}
+                </Words>
+              ) : null}
+            </Column>
+          ) : null}
+          {children}
+        </Column>
+      </Page>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  sideBySide: { flexDirection: "row" },
+  column: { alignSelf: "center", width: "100%", maxWidth: sizes.sheet },
+  centred: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.huge,
+  },
+  disc: {
+    alignItems: "center",
+    alignSelf: "center",
+    justifyContent: "center",
+    width: DISC,
+    height: DISC,
+    borderRadius: radius.pill,
+    backgroundColor: colors.coinSoft,
+  },
+}));

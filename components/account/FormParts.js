@@ -1,0 +1,72 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { sizes, typography } from "../../design";
+import { Field, TextField } from "../fields";
+import { Banner, Button } from "../ui";
+
+export function EmailField(props) {
+  const { t } = useTranslation("account");
+  return (
+    <Field
+      as={TextField}
+      label={t("email")}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField(props) {
+  const { t } = useTranslation("account");
+  return (
+    <Field
+      as={TextField}
+      password
+      label={t("password")}
+      autoComplete="current-password"
+      enterKeyHint="go"
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField(props) {
+  const { t } = useTranslation("account");
+  return <PasswordField autoComplete="new-password" hint={t("passwordHint")} {...props} />;
+}
+
+export function CodeField(props) {
+  const { t } = useTranslation("account");
+  return (
+    <Field
+      as={TextField}
+      autoFocus
+      placeholder={t("codeShape")}
+      autoComplete="one-time-code"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      inputStyle={styles.code}
+      {...props}
+    />
+  );
+}
+
+/** A request form's main button, under whatever went wrong that is about no one field. */
+export function FormSubmit({ form, label }) {
+  return (
+    <>
+      {form.error ? <Banner tone="danger" icon={CircleAlert} message={form.error} /> : null}
+      <Button large label={label} busy={form.isBusy} onPress={form.submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { ...typography.step, minHeight: sizes.childTarget, letterSpacing: 2, textAlign: "center" },
+});

@@ -1,0 +1,13 @@
+import { Button, Row, Words } from "../ui";
+
+/** A quiet sentence that ends in a link. */
+export function LinkLine({ message, label, onPress }) {
+  return (
+    <Row wrap gap="none" justify="center">
+      <Words tone="muted" center>
+        {message}
+      </Words>
+      <Button variant="text" label={label} onPress={onPress} />
+    </Row>
+  );
+}

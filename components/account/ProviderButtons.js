@@ -1,0 +1,40 @@
+import { useMutation } from "@tanstack/react-query";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Suspense } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useTheme } from "../../context/ThemeContext";
+import { describeError } from "../../utils/describeError";
+import { Banner, Column } from "../ui";
+
+/** Each provider's own button. `send(name, credential)` takes its answer to the server. */
+export function ProviderButtons({ providers, send }) {
+  const { t } = useTranslation("account");
+  const { isDark } = useTheme();
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn({ name, askForCredential }) {
+      const credential = await askForCredential();
+      if (credential) await send(name, credential);
+    },
+  });
+
+  return (
+    <Column gap="sm" aria-busy={isPending} style={isPending && styles.waiting}>
+      <Suspense>
+        {providers.map((provider) => (
+          <provider.Button key={provider.name} isDark={isDark} onPress={() => mutate(provider)} />
+        ))}
+      </Suspense>
+      {error && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={error.code === "bad_credentials" ? t("providerRefused") : describeError(error)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { opacity: 0.5, pointerEvents: "none" } });

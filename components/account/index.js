@@ -1,0 +1,11 @@
+export { AccountDetails } from "./AccountDetails";
+export { AccountPage } from "./AccountPage";
+export { AccountProof } from "./AccountProof";
+export { CredentialsForm } from "./CredentialsForm";
+export { DeleteAccountSheet } from "./DeleteAccountSheet";
+export { EndedNotice } from "./EndedNotice";
+export { FormSubmit, NewPasswordField, PasswordField } from "./FormParts";
+export { InviteCodeStep, JoinAccountStep } from "./JoinSteps";
+export { LinkLine } from "./LinkLine";
+export { PasswordReset } from "./PasswordReset";
+export { PrivacyFacts } from "./PrivacyFacts";

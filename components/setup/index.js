@@ -1,0 +1,3 @@
+export { ChildStep } from "./ChildStep";
+export { NameStep } from "./NameStep";
+export { PinStep } from "./PinStep";

@@ -1,0 +1,2 @@
+export { ScenePanel } from "./ScenePanel";
+export { WelcomePage } from "./WelcomePage";
