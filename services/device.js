@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { openPreferences } from "../storage/preferences.js";
-import { eraseFamily, openFamily } from "../sync/index.js";
+import { eraseFamilies, openFamily } from "../sync/index.js";
 import { openSession } from "./session.js";
 
 /**
@@ -22,8 +22,10 @@ export async function openDevice({ send, keyValue, documents, secrets, newId, de
     await left?.close();
     // A parent who was only signed out by the server comes back to their unsent changes.
     if (left && endedBy !== "session_ended") {
-      await eraseFamily({ user: left.user, keyValue, documents });
+      await eraseFamilies({ uid: left.user.uid, keyValue, documents });
     }
+    // They may have been removed from that family in the meantime.
+    if (user) await eraseFamilies({ uid: user.uid, except: user.familyId, keyValue, documents });
     // Whoever has just signed in, or made or joined the family, is a parent.
     if (user && !left) await preferences.save({ isChildMode: false, parentActiveAt: null });
     account.setState({ user, endedBy, family: await familyOf(user) });

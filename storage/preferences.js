@@ -15,6 +15,8 @@ const DEFAULTS = {
   parentActiveAt: null,
   wrongPins: 0,
   pinLockedAt: null,
+  // The answers of Family Setup, until the new family is open.
+  setupDraft: null,
 };
 
 export async function openPreferences(keyValue, newId) {

@@ -23,11 +23,6 @@ export function scoped(store, name) {
   };
 }
 
-/** Unsent changes belong to one parent in one family, and must reach no other. */
-export function familyScopeOf({ uid, familyId }) {
-  return `family.${familyId}.${uid}`;
-}
-
 /** Every value as [key, value], in key order. One that is not JSON is left out, not removed. */
 export async function readAll(store) {
   const pairs = await store.multiGet((await store.getAllKeys()).sort());
@@ -44,6 +39,7 @@ export function writeAll(store, pairs) {
   return store.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
 }
 
-export async function erase(store) {
-  await store.multiRemove(await store.getAllKeys());
+export async function erase(store, { exceptScope } = {}) {
+  const keys = await store.getAllKeys();
+  await store.multiRemove(keys.filter((key) => key.split(".")[0] !== exceptScope));
 }

@@ -1,6 +1,6 @@
 import { createFamilyCache } from "../storage/familyCache.js";
 import { openSavedState } from "../storage/savedState.js";
-import { erase, familyScopeOf, scoped } from "../storage/scope.js";
+import { erase, scoped } from "../storage/scope.js";
 import { createClock } from "./clock.js";
 import { createCycle } from "./cycle.js";
 import { openOutbox } from "./outbox.js";
@@ -11,7 +11,7 @@ import { openReplica } from "./replica.js";
  * AsyncStorage's interface; `api` has `get` and `post`, which resolve to the answer's body.
  */
 export async function openFamily({ user, api, keyValue, documents, newId, deviceNow = Date.now }) {
-  const scope = familyScopeOf(user);
+  const scope = `${scopeOfParent(user.uid)}.${user.familyId}`;
   const remembered = await openSavedState(scoped(keyValue, `${scope}.remembered`), {
     clockOffset: 0,
     refused: [],
@@ -32,8 +32,14 @@ export async function openFamily({ user, api, keyValue, documents, newId, device
   return { user, scope, store, remembered, now: clock.now, dispatch, sync, keepTime, close };
 }
 
-/** Removes everything of the family from this device, unsent changes and photos included. */
-export async function eraseFamily({ user, keyValue, documents }) {
-  await erase(scoped(keyValue, familyScopeOf(user)));
-  await erase(scoped(documents, familyScopeOf(user)));
+/** Removes what this device keeps of a parent's families, unsent changes and photos included. */
+export async function eraseFamilies({ uid, except, keyValue, documents }) {
+  for (const store of [keyValue, documents]) {
+    await erase(scoped(store, scopeOfParent(uid)), { exceptScope: except });
+  }
+}
+
+// Unsent changes belong to one parent in one family, and must reach no other.
+function scopeOfParent(uid) {
+  return `family.${uid}`;
 }

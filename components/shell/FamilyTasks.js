@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { FamilyProvider, useFamilyState } from "../../context/FamilyContext";
+import { useFirstChild } from "../../hooks/account/useFirstChild";
 import { useChecklistUpkeep } from "../../hooks/checklist/useChecklistUpkeep";
 import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
 import { useQuietWithoutFamily } from "../../hooks/notifications/useQuietWithoutFamily";
@@ -33,6 +34,7 @@ function Syncing() {
 }
 
 function Upkeep() {
+  useFirstChild();
   useChecklistUpkeep();
   usePhotoSync();
   useKeyUpkeep();
