@@ -45,6 +45,6 @@ export function PaywallHero({ height }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  centred: { alignItems: "center", justifyContent: "center" },
+  centred: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
   disc: { borderRadius: radius.pill, backgroundColor: colors.card },
 }));

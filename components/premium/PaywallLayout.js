@@ -9,7 +9,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { RoundButton } from "../ui";
 import { HERO_ASPECT, PaywallHero } from "./PaywallHero";
 
-const SIDE_SHARE = 0.42;
+const SIDE_SHARE = 0.48;
 const TOP_SHARE = 0.18;
 
 /** The picture is above the words, or beside them on a screen that lies on its side. */
@@ -17,8 +17,9 @@ export function PaywallLayout({ offer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height, isLandscape, isWide, isLargeText } = useLayout();
-  const isOfferPinned = !isLandscape && !isWide && !isLargeText;
+  const layout = useLayout();
+  const { width, height, isLandscape, isWide } = layout;
+  const offerPlace = placeOfOffer(layout);
   const sideWidth = width * SIDE_SHARE;
 
   return (
@@ -31,9 +32,15 @@ export function PaywallLayout({ offer, onClose, children }) {
         style={[styles.close, { top: insets.top, left: insets.left }]}
       />
       {isLandscape && (
-        <View style={[styles.hero, styles.beside, { width: sideWidth, paddingLeft: insets.left }]}>
-          <PaywallHero height={(sideWidth - insets.left - space.huge) / HERO_ASPECT} />
-        </View>
+        <SafeAreaView
+          edges={["top", "left", "bottom"]}
+          style={[styles.beside, { width: sideWidth }]}
+        >
+          <ScrollView contentContainerStyle={[styles.scrolling, styles.column, styles.side]}>
+            <PaywallHero height={Math.min((sideWidth - space.huge) / HERO_ASPECT, height * 0.33)} />
+            {offerPlace === "beside" && offer}
+          </ScrollView>
+        </SafeAreaView>
       )}
       <SafeAreaView
         edges={isLandscape ? ["top", "right", "bottom"] : ["bottom"]}
@@ -41,33 +48,46 @@ export function PaywallLayout({ offer, onClose, children }) {
       >
         <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.scrolling}>
           {!isLandscape && (
-            <View style={[styles.hero, styles.above, { paddingTop: insets.top + space.xl }]}>
+            <View style={[styles.above, { paddingTop: insets.top + space.xl }]}>
               <PaywallHero height={height * TOP_SHARE * (isWide ? 1.3 : 1)} />
             </View>
           )}
           <View style={[styles.column, styles.words]}>
             {children}
-            {!isOfferPinned && offer}
+            {offerPlace === "below" && offer}
           </View>
         </ScrollView>
-        {isOfferPinned && <View style={[styles.column, styles.pinned]}>{offer}</View>}
+        {offerPlace === "pinned" && <View style={[styles.column, styles.pinned]}>{offer}</View>}
       </SafeAreaView>
     </View>
   );
+}
+
+// Subscribe stays in sight on a phone, unless large text would leave no room for anything else.
+function placeOfOffer({ isLandscape, isWide, isShort, isLargeText }) {
+  if (isLargeText) return "below";
+  if (isLandscape) return isShort ? "beside" : "below";
+  return isWide ? "below" : "pinned";
 }
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
   fill: { flex: 1 },
   close: { position: "absolute", zIndex: 1, margin: space.md },
-  hero: {
-    alignItems: "center",
+  above: {
+    flexGrow: 1,
     justifyContent: "center",
+    paddingBottom: space.xl,
+    borderBottomLeftRadius: radius.child,
     borderBottomRightRadius: radius.child,
     backgroundColor: colors.coinSoft,
   },
-  above: { flexGrow: 1, paddingBottom: space.xl, borderBottomLeftRadius: radius.child },
-  beside: { borderTopRightRadius: radius.child },
+  beside: {
+    borderTopRightRadius: radius.child,
+    borderBottomRightRadius: radius.child,
+    backgroundColor: colors.coinSoft,
+  },
+  side: { gap: space.lg, paddingTop: space.lg },
   scrolling: { flexGrow: 1, justifyContent: "center" },
   column: {
     alignSelf: "center",
