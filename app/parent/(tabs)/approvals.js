@@ -1,6 +1,38 @@
-import { HandOverButton } from "../../../components/shell";
-import { Page } from "../../../components/ui";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <Page inTabs title="approvals" actions={<HandOverButton pill />} />;
+import {
+  ForgottenRuns,
+  PendingPurchases,
+  RecentDecisions,
+  RejectSheet,
+  SubmittedRuns,
+} from "../../../components/approvals";
+import { Steady } from "../../../components/lists";
+import { Blank, Page } from "../../../components/ui";
+import { useApprovals } from "../../../hooks/approvals/useApprovals";
+
+export default function ApprovalsScreen() {
+  const { t } = useTranslation("approvals");
+  const { submitted, pending, forgotten, recent, waitingCount, rejecting, actions } =
+    useApprovals();
+  return (
+    <Page inTabs wide title={t("title")}>
+      <Steady gap="xl" contents={waitingCount}>
+        {waitingCount === 0 && (
+          <Blank
+            pose="sleeping"
+            compact={recent.length > 0}
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={{ variant: "soft", label: t("empty.action"), onPress: actions.openToday }}
+          />
+        )}
+        <SubmittedRuns items={submitted} actions={actions} />
+        <PendingPurchases items={pending} actions={actions} />
+        <ForgottenRuns items={forgotten} actions={actions} />
+        <RecentDecisions items={recent} actions={actions} />
+      </Steady>
+      {rejecting && <RejectSheet {...rejecting} onClose={actions.stopRejecting} />}
+    </Page>
+  );
 }

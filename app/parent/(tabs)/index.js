@@ -1,6 +1,31 @@
-import { HandOverButton } from "../../../components/shell";
-import { Page } from "../../../components/ui";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <Page inTabs title="index" actions={<HandOverButton pill />} />;
+import { ReminderBanner } from "../../../components/notifications";
+import { TimeZoneBanner } from "../../../components/settings";
+import { HandOverButton } from "../../../components/shell";
+import { ChildDays, QuickStart, Shortcuts } from "../../../components/today";
+import { Page } from "../../../components/ui";
+import { useToday } from "../../../hooks/useClock";
+import { useLayout } from "../../../hooks/useLayout";
+import { formatDay } from "../../../utils/format";
+
+export default function TodayScreen() {
+  const { t } = useTranslation("today");
+  const today = useToday();
+  const railHasHandOver = useLayout().isWide;
+  return (
+    <Page
+      inTabs
+      wide
+      title={t("title")}
+      eyebrow={formatDay(today, "full")}
+      actions={!railHasHandOver && <HandOverButton pill />}
+    >
+      <Shortcuts />
+      <ReminderBanner />
+      <TimeZoneBanner />
+      <QuickStart />
+      <ChildDays />
+    </Page>
+  );
 }

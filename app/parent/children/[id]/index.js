@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { ChildOverview } from "../../../../components/childPage";
+import { NotFound } from "../../../../components/shell";
+import { useRecord } from "../../../../hooks/useRecords";
+
+export default function ChildOverviewScreen() {
+  const child = useRecord("children", useLocalSearchParams().id);
+  return child ? <ChildOverview child={child} /> : <NotFound />;
+}

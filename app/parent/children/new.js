@@ -1,0 +1,5 @@
+import { ChildEditor } from "../../../components/children";
+
+export default function NewChildScreen() {
+  return <ChildEditor />;
+}

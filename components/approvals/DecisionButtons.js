@@ -1,0 +1,29 @@
+import Check from "lucide-react-native/icons/check";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button, Row } from "../ui";
+
+export function DecisionButtons({ title, name, onApprove, onReject }) {
+  const { t } = useTranslation("approvals");
+  return (
+    <Row wrap gap="sm" style={styles.atFoot}>
+      <Button
+        grow
+        variant="quiet"
+        label={t("reject")}
+        aria-label={t("rejectFor", { title, name })}
+        onPress={onReject}
+      />
+      <Button
+        icon={Check}
+        label={t("approve")}
+        aria-label={t("approveFor", { title, name })}
+        onPress={onApprove}
+        style={styles.wider}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ atFoot: { marginTop: "auto" }, wider: { flexGrow: 2 } });

@@ -1,0 +1,1 @@
+export { ChildOverview } from "./ChildOverview";

@@ -1,0 +1,2 @@
+export { BreakForm } from "./BreakForm";
+export { BreakList } from "./BreakList";

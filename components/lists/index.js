@@ -1,0 +1,2 @@
+export { ShowMore } from "./ShowMore";
+export { Steady } from "./Steady";

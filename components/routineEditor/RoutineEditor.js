@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useAnimatedRef } from "react-native-reanimated";
+
+import { useRoutineEditor } from "../../hooks/routines/useRoutineEditor";
+import { EditorPage } from "../editor";
+import { Field } from "../fields";
+import { DeleteRoutineButton } from "../routines";
+import { Column, Grid, ListGroup, Toggle } from "../ui";
+import { PreviewRow } from "./PreviewRow";
+import { RoutineFields } from "./RoutineFields";
+import { SaveBlockers } from "./SaveBlockers";
+import { StepsField } from "./StepsField";
+
+/** Edits `routine`, or makes a new one from `draft`. */
+export function RoutineEditor({ routine, draft }) {
+  const { t } = useTranslation("routines");
+  const editor = useRoutineEditor({ routine, draft });
+  const scrollRef = useAnimatedRef();
+  const { form, control } = editor;
+  const { errors } = form.formState;
+
+  return (
+    <GestureHandlerRootView>
+      <EditorPage
+        wide
+        editor={editor}
+        title={t(editor.isNew ? "editor.new" : "editor.edit")}
+        scrollRef={scrollRef}
+        footer={Object.keys(errors).length > 0 && <SaveBlockers errors={errors} />}
+      >
+        <Grid minWidth={360} maxColumns={2} gap="xl">
+          <RoutineFields control={control} onTitleTyped={editor.suggestIcon} />
+          <Column gap="xl">
+            <StepsField form={form} scrollRef={scrollRef} />
+            <ListGroup>
+              <PreviewRow form={form} />
+              <Field
+                control={control}
+                name="active"
+                as={Toggle}
+                label={t("editor.active")}
+                hint={t("editor.activeHint")}
+              />
+            </ListGroup>
+            {routine && <DeleteRoutineButton routine={routine} onDelete={editor.remove} />}
+          </Column>
+        </Grid>
+      </EditorPage>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,20 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useTranslation } from "react-i18next";
+
+import { formatList } from "../../utils/format";
+import { Banner } from "../ui";
+
+/** The form is longer than a screen, so what blocks Save is also said where it always shows. */
+export function SaveBlockers({ errors }) {
+  const { t } = useTranslation("routines");
+  const needs = Object.entries(errors).map(([name, { message }]) =>
+    t(`blocked.${name}`, { context: message?.split(":")[0] }),
+  );
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      message={t("blocked.message", { needs: formatList(needs) })}
+    />
+  );
+}

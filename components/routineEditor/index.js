@@ -1,0 +1,2 @@
+export { ReadOnlyRoutine } from "./ReadOnlyRoutine";
+export { RoutineEditor } from "./RoutineEditor";

@@ -1,0 +1,54 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ROUTINE_TEMPLATES } from "../../constants/routineTemplates";
+import { space } from "../../design";
+import { goBack } from "../../services/navigation";
+import { routineFromTemplate } from "../../utils/routines";
+import { Button, Card, Column, Grid, Page, SectionHeading, Words } from "../ui";
+import { RoutineRow } from "./RoutineRow";
+import { StepStrip } from "./StepStrip";
+
+const AGES = ["younger", "older"];
+
+export function TemplateGallery({ onChoose }) {
+  const { t } = useTranslation("routines");
+  return (
+    <Page wide title={t("templates.title")} onClose={goBack}>
+      <Grid minWidth={300} maxColumns={2}>
+        <Words tone="muted">{t("templates.message")}</Words>
+        <Button
+          variant="soft"
+          icon={Plus}
+          label={t("templates.blank")}
+          onPress={() => onChoose("blank")}
+        />
+      </Grid>
+      {AGES.map((age) => (
+        <Column key={age}>
+          <SectionHeading title={t(`templates.ages.${age}`)} />
+          <Grid minWidth={300}>
+            {Object.keys(ROUTINE_TEMPLATES)
+              .filter((name) => ROUTINE_TEMPLATES[name].age === age)
+              .map((name) => (
+                <TemplateCard key={name} name={name} onPress={() => onChoose(name)} />
+              ))}
+          </Grid>
+        </Column>
+      ))}
+    </Page>
+  );
+}
+
+function TemplateCard({ name, onPress }) {
+  const routine = routineFromTemplate(name);
+  return (
+    <Card gap="none" onPress={onPress} style={styles.card}>
+      <RoutineRow large routine={routine} />
+      <StepStrip steps={routine.steps} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, paddingTop: space.xs } });

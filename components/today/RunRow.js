@@ -1,0 +1,38 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRunActions } from "../../hooks/approvals/useRunActions";
+import { useRunWords } from "../../hooks/today/useRunWords";
+import { Button, ListRow } from "../ui";
+import { RunStatus } from "./RunStatus";
+
+export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
+  const { t } = useTranslation("today");
+  const { id, routine, run, status } = item;
+  const { title, icon } = routine;
+  const { when, state } = useRunWords(item);
+  return (
+    <ListRow
+      emoji={icon}
+      title={title}
+      subtitle={when}
+      label={t("run.spoken", { title, when, state })}
+      onPress={() => onOpen(id)}
+      {...(status === "submitted"
+        ? { action: <ApproveButton run={run} title={title} name={name} /> }
+        : { trailing: <RunStatus item={item} label={state} /> })}
+    />
+  );
+});
+
+function ApproveButton({ run, title, name }) {
+  const { t } = useTranslation("approvals");
+  const { approve } = useRunActions();
+  return (
+    <Button
+      label={t("approve")}
+      aria-label={t("approveFor", { title, name })}
+      onPress={() => approve(run)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { ChildDays } from "./ChildDays";
+export { QuickStart } from "./QuickStart";
+export { Shortcuts } from "./Shortcuts";
