@@ -1,3 +1,6 @@
-export function SavingGoal() {
-  return null;
-}
+export { Checkout } from "./Checkout";
+export { RewardEditor } from "./RewardEditor";
+export { RewardGrid } from "./RewardGrid";
+export { RewardShelf } from "./RewardShelf";
+export { SavingGoal } from "./SavingGoal";
+export { Tickets } from "./Tickets";

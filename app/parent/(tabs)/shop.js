@@ -1,6 +1,27 @@
-import { HandOverButton } from "../../../components/shell";
-import { Page } from "../../../components/ui";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <Page inTabs title="shop" actions={<HandOverButton pill />} />;
+import { PuzzleShelf } from "../../../components/puzzleEditor";
+import { RewardShelf } from "../../../components/shop";
+import { Button, Column, Grid, Page } from "../../../components/ui";
+import { useRewardShelf } from "../../../hooks/shop/useRewardShelf";
+
+export default function Shop() {
+  const { t } = useTranslation("shop");
+  const shelf = useRewardShelf();
+  return (
+    <Page
+      wide
+      inTabs
+      title={t("title")}
+      actions={<Button pill icon={Plus} label={t("addReward")} onPress={shelf.add} />}
+    >
+      <Grid minWidth={340} maxColumns={2} gap="xxl">
+        <RewardShelf shelf={shelf} />
+        <Column>
+          <PuzzleShelf />
+        </Column>
+      </Grid>
+    </Page>
+  );
 }

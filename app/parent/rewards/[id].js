@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { NotFound } from "../../../components/shell";
+import { RewardEditor } from "../../../components/shop";
+import { isListed } from "../../../domain/tables";
+import { useRecord } from "../../../hooks/useRecords";
+
+export default function EditReward() {
+  const reward = useRecord("rewards", useLocalSearchParams().id);
+  return isListed(reward) ? <RewardEditor reward={reward} /> : <NotFound />;
+}

@@ -1,0 +1,5 @@
+import { RewardEditor } from "../../../components/shop";
+
+export default function NewReward() {
+  return <RewardEditor />;
+}

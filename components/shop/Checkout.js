@@ -1,0 +1,101 @@
+import Check from "lucide-react-native/icons/check";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { radius, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { Wren } from "../art";
+import { Confetti } from "../celebrate";
+import { ChunkyButton, CoinPill, Column, Emoji, Row, Sheet, Words } from "../ui";
+import { Ticket } from "./Ticket";
+
+/** Asks once, then hands over the ticket. One button does both, so a double tap counts as one. */
+export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
+  const { t } = useTranslation("shop");
+  const styles = useStyles();
+  const { isShort } = useLayout();
+  const size = isShort ? 72 : 136;
+  const Hero = isShort ? Row : Column;
+  const step = isBought ? "bought" : "ask";
+
+  return (
+    <Sheet
+      title={t(`${step}.title`)}
+      onClose={onClose}
+      footer={
+        <ChunkyButton
+          large
+          label={t(`${step}.confirm`)}
+          {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: onBuy })}
+        />
+      }
+    >
+      <Hero align="center" justify="center">
+        <View style={[styles.disc, { width: size, height: size }]}>
+          {isBought ? (
+            <Wren pose="cheering" size={size * 0.76} />
+          ) : (
+            <Emoji emoji={reward.emoji} size={size * 0.64} />
+          )}
+        </View>
+        <Words variant="step" center aria-live="polite">
+          {isBought ? t("bought.message") : reward.title}
+        </Words>
+      </Hero>
+      {isBought ? <NewTicket reward={reward} /> : <Sum price={reward.price} balance={balance} />}
+      {isBought && <Confetti />}
+    </Sheet>
+  );
+}
+
+function NewTicket({ reward: { emoji, title, price } }) {
+  const { t } = useTranslation("shop");
+  return (
+    <Ticket
+      status="pending"
+      ground="card"
+      emoji={emoji}
+      title={title}
+      message={t("coins", { count: price })}
+    >
+      <Emoji emoji="⭐" size={30} />
+    </Ticket>
+  );
+}
+
+function Sum({ price, balance }) {
+  const { t } = useTranslation("shop");
+  const styles = useStyles();
+  return (
+    <Row wrap align="stretch">
+      {Object.entries({ price, left: Math.max(0, balance - price) }).map(([name, amount]) => (
+        <View key={name} style={styles.figure}>
+          <Words variant="label" tone="muted" center>
+            {t(`ask.${name}`)}
+          </Words>
+          <CoinPill amount={amount} size="large" tone="plain" />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  disc: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  figure: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.sunken,
+  },
+}));

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { coinsToGo } from "../../domain/shop";
+import { useLayout } from "../../hooks/useLayout";
+import { Blank, Grid } from "../ui";
+import { RewardCard } from "./RewardCard";
+
+export function RewardGrid({ child, rewards, onBuy, onSaveFor }) {
+  const { t } = useTranslation("shop");
+  const { isWide } = useLayout();
+  if (rewards.length === 0) {
+    return <Blank chunky pose="carrying" title={t("closed.title")} message={t("closed.message")} />;
+  }
+  return (
+    <Grid minWidth={isWide ? 200 : 136}>
+      {rewards.map((reward) => (
+        <RewardCard
+          key={reward.id}
+          reward={reward}
+          toGo={coinsToGo(child, reward)}
+          isGoal={reward.id === child.savingForRewardId}
+          onBuy={onBuy}
+          onSaveFor={onSaveFor}
+        />
+      ))}
+    </Grid>
+  );
+}
