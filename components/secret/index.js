@@ -1,7 +1,2 @@
-export function SecretGate({ children }) {
-  return children;
-}
-
-export function SecretField() {
-  return null;
-}
+export { SecretField } from "./SecretField";
+export { SecretGate } from "./SecretGate";

@@ -7,7 +7,7 @@ import { fingerprintOf, newKey, unwrap, wrap } from "./sealing.js";
 // only once the server holds an envelope of it that this device can open.
 
 const DEVICE_SECRET = "deviceSecret";
-const PROPOSED_KEY = "proposedKey";
+export const PROPOSED_KEY = "proposedKey";
 
 const inTurn = pLimit(1);
 

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useSecretCheck } from "../../hooks/diary/useSecretCheck";
+import { useChild } from "../../hooks/useChild";
+import { useLayout } from "../../hooks/useLayout";
+import { PinCheck } from "../pin";
+import { Avatar, Button, Column, Page, Words } from "../ui";
+import { PicturePad } from "./PicturePad";
+
+export function SecretScreen({ onPass }) {
+  const { t } = useTranslation("diary");
+  const child = useChild();
+  const { isShort, isNarrow } = useLayout();
+  const { check, pass, wasWrong, isResting } = useSecretCheck(child, onPass);
+  const [isAskingPin, setAskingPin] = useState(false);
+
+  const header = (
+    <>
+      <Avatar child={child} size={isShort || isNarrow ? 64 : 112} />
+      <Words variant="title" heading={1} center>
+        {t(isAskingPin ? "secret.letIn" : "secret.hello", { name: child.name })}
+      </Words>
+    </>
+  );
+
+  if (isAskingPin) {
+    return (
+      <Page onBack={() => setAskingPin(false)}>
+        <Column justify="center" style={styles.centred}>
+          <PinCheck header={header} onPass={pass} />
+        </Column>
+      </Page>
+    );
+  }
+
+  const message = wasWrong ? "secret.wrong" : "secret.ask";
+  return (
+    <Page
+      onBack={() => router.dismissTo("/who")}
+      actions={
+        <Button
+          pill
+          variant="quiet"
+          icon={Lock}
+          label={t("secret.forgot")}
+          onPress={() => setAskingPin(true)}
+        />
+      }
+    >
+      <Column justify="center" style={styles.centred}>
+        <PicturePad
+          masked
+          disabled={isResting}
+          onEnter={check}
+          header={
+            <>
+              {header}
+              <Words variant="lead" tone="muted" center aria-live="polite">
+                {t(isResting ? "secret.rest" : message)}
+              </Words>
+            </>
+          }
+        />
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { flexGrow: 1 } });
