@@ -45,7 +45,7 @@ function Rehearsal({ title, icon, coinValue, steps }) {
             key={step.id}
             step={step}
             turn={index}
-            shape={isLargeText || isNarrow ? "stacked" : "row"}
+            shape={isLargeText || isNarrow ? "stacked" : "snug"}
             isDone={!left.includes(step)}
             isNext={step === left[0]}
             timer={step.seconds > 0 && left.includes(step) && <Duration seconds={step.seconds} />}

@@ -9,53 +9,44 @@ import { SayButton, TickMark } from "../child";
 import { ChunkyCard, Column, EmojiTile, Pill, Row, Words } from "../ui";
 
 const MARK = 44;
-const PICTURE = { row: 64, stacked: 64, tile: 120 };
 const EDGE = space.md + 2;
+const LONG_LABEL = 30;
+
+// `beside` puts the words between the picture and the mark; otherwise they go below, at full width.
+const SHAPES = {
+  row: { picture: 64, words: "step", beside: true },
+  snug: { picture: 56, words: "childLabel", beside: true },
+  stacked: { picture: 64, words: "childLabel" },
+  tile: { picture: 128, words: "title", longWords: "step", centred: true },
+};
 
 /**
  * One step, all of it a checkbox. Its speaker and `timer` are laid over room kept for them, since a
- * control can't hold another. `shape` is "row", "stacked" (the words below, at full width) or "tile".
+ * control can't hold another. `turn` varies the burst from step to step.
  */
 export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer, onPress }) {
   const { t } = useTranslation("checklist");
   const styles = useStyles();
-  const [presses, setPresses] = useState(0);
-  const isSettled = isDone && !isRedo;
-  const cheers = isSettled && presses > 0;
+  const [ticks, setTicks] = useState(0);
+  const { picture, words, longWords = "childLabel", beside, centred } = SHAPES[shape];
+  const cheers = isDone && !isRedo && ticks > 0;
 
   function press() {
-    setPresses(presses + 1);
+    if (!isDone || isRedo) setTicks(ticks + 1);
     onPress(step);
   }
 
-  const picture = (
-    <Moving move={cheers && "wiggle"}>
-      <EmojiTile emoji={step.icon} size={PICTURE[shape]} tone={isDone ? "card" : "neutral"} />
-    </Moving>
-  );
-  const words = (
-    <Column gap="xs" grow={shape === "row"} align={shape === "tile" ? "center" : "flex-start"}>
-      <Words variant={shape === "stacked" ? "childLabel" : "step"} center={shape === "tile"}>
+  const label = (
+    <Column gap="xs" grow={beside} align={centred ? "center" : "flex-start"}>
+      <Words variant={step.label.length > LONG_LABEL ? longWords : words} center={centred}>
         {step.label}
       </Words>
-      {isRedo && <Pill emoji="👀" tone="card" label={t("lookAgain")} />}
+      {isRedo && <Pill emoji="👀" tone="accent" label={t("lookAgain")} />}
     </Column>
-  );
-  const mark = (
-    <View style={styles[`${shape}Mark`]}>
-      {isDone ? (
-        <Moving move={cheers && "pop"}>
-          <TickMark size={MARK} />
-        </Moving>
-      ) : (
-        <View style={[styles.ring, isNext && styles.nextRing]} />
-      )}
-      {cheers && <Burst turn={turn + presses} />}
-    </View>
   );
 
   return (
-    <View ref={ref} style={styles.step}>
+    <View ref={ref} style={styles.fill}>
       <ChunkyCard
         role="checkbox"
         aria-checked={isDone}
@@ -65,34 +56,45 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
         variant={variantOf({ isDone, isNext, isRedo })}
         padding="md"
         onPress={press}
-        style={[styles.step, styles[shape], isRedo && styles.redo]}
+        style={[styles.fill, centred && styles.tile, isRedo && styles.redo]}
       >
-        {shape === "tile" ? (
-          <>
-            {picture}
-            {words}
-            {mark}
-          </>
-        ) : (
-          <Row justify="space-between">
-            {picture}
-            {shape === "row" && words}
-            {mark}
-          </Row>
-        )}
-        {shape === "stacked" && words}
+        <Row justify={centred ? "center" : "space-between"} style={beside && styles.fill}>
+          <Moving move={cheers && "wiggle"}>
+            <EmojiTile emoji={step.icon} size={picture} tone={isDone ? "card" : "neutral"} />
+          </Moving>
+          {beside && label}
+          <View style={centred ? styles.cornerMark : styles.mark}>
+            {isDone ? (
+              <Moving move={cheers && "pop"}>
+                <TickMark size={MARK} />
+              </Moving>
+            ) : (
+              <View style={[styles.ring, isNext && styles.nextRing]} />
+            )}
+            {cheers && <Burst turn={turn + ticks} />}
+          </View>
+        </Row>
+        {!beside && label}
         {timer && <View style={styles.timerRoom} />}
       </ChunkyCard>
-      <SayButton
-        tone="plain"
-        words={step.label}
-        style={[
-          styles.speaker,
-          styles[`${shape}Speaker`],
-          shape === "row" && timer && styles.aboveTimer,
-        ]}
-      />
-      {timer && <View style={styles.timer}>{timer}</View>}
+      <View style={[styles.controls, centred && styles.tileControls]}>
+        <SayButton
+          tone="plain"
+          words={step.label}
+          style={[styles.speaker, beside && styles.level, centred && styles.cornerSpeaker]}
+        />
+        {timer && (
+          <View
+            style={[
+              styles.timer,
+              centred && styles.centredTimer,
+              shape === "row" && styles.underWords,
+            ]}
+          >
+            {timer}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -104,9 +106,8 @@ function variantOf({ isDone, isNext, isRedo }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  step: { flexGrow: 1 },
-  row: { justifyContent: "center" },
-  tile: { alignItems: "center", paddingTop: space.huge + space.md, paddingBottom: space.lg },
+  fill: { flexGrow: 1 },
+  tile: { paddingTop: space.xl, paddingBottom: space.xl },
   redo: { borderColor: colors.gold },
   ring: {
     width: MARK,
@@ -116,19 +117,24 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
   },
   nextRing: { borderWidth: 4, borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  rowMark: { marginStart: space.xxxl },
-  tileMark: { position: "absolute", top: space.md, end: space.md },
-  speaker: { position: "absolute", opacity: 0.7 },
-  rowSpeaker: { top: "50%", end: EDGE + MARK, marginTop: -(sizes.childTarget + sizes.lip) / 2 },
-  aboveTimer: { marginTop: -sizes.childTarget - space.sm },
-  stackedSpeaker: { top: EDGE + space.xs, end: EDGE + MARK + space.sm },
-  tileSpeaker: { top: space.sm, start: space.sm },
-  timerRoom: { height: sizes.childTarget },
-  timer: {
+  mark: { marginStart: space.xxxl },
+  cornerMark: { position: "absolute", top: -space.sm, end: 0 },
+  timerRoom: { height: sizes.childTarget - space.sm },
+  controls: {
     position: "absolute",
+    top: EDGE,
     start: EDGE,
     end: EDGE,
     bottom: EDGE + sizes.lip,
+    justifyContent: "space-between",
+    gap: space.xs,
     pointerEvents: "box-none",
   },
+  tileControls: { top: space.sm, start: space.sm, end: space.sm },
+  speaker: { alignSelf: "flex-end", marginEnd: MARK, opacity: 0.6 },
+  level: { marginVertical: "auto" },
+  cornerSpeaker: { alignSelf: "flex-start" },
+  timer: { alignSelf: "flex-start", maxWidth: "100%" },
+  centredTimer: { alignSelf: "center" },
+  underWords: { marginStart: SHAPES.row.picture + space.md },
 }));

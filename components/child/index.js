@@ -1,8 +1,13 @@
 export { BackButton } from "./BackButton";
 export { Balance } from "./Balance";
+export { ChildBackdrop } from "./ChildBackdrop";
+export { ChildBody } from "./ChildBody";
 export { ChildFrame } from "./ChildFrame";
 export { ChildPage } from "./ChildPage";
+export { PictureRow } from "./PictureRow";
 export { SayButton } from "./SayButton";
 export { openPicker, SwitchAvatar } from "./SwitchAvatar";
+export { TapShield } from "./TapShield";
 export { TickMark } from "./TickMark";
 export { WrenSays } from "./WrenSays";
+export { useChildColumn } from "./useChildColumn";

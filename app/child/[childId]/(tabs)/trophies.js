@@ -1,5 +1,18 @@
-import { ChildPage } from "../../../../components/child";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <ChildPage title="trophies" />;
+import { ChildPage } from "../../../../components/child";
+import { StreakCard, TrophyCeremony, TrophyShelf } from "../../../../components/trophies";
+import { useTrophies } from "../../../../hooks/trophies/useTrophies";
+
+export default function TrophiesScreen() {
+  const { t } = useTranslation("trophies");
+  const { streak, week, shelf } = useTrophies();
+  return (
+    <TrophyCeremony>
+      <ChildPage title={t("title")}>
+        <StreakCard {...streak} week={week} />
+        <TrophyShelf shelf={shelf} />
+      </ChildPage>
+    </TrophyCeremony>
+  );
 }

@@ -1,0 +1,106 @@
+import House from "lucide-react-native/icons/house";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { sizes } from "../../design";
+import { useFinish } from "../../hooks/checklist/useFinish";
+import { useLayout } from "../../hooks/useLayout";
+import { Coin } from "../art";
+import { Confetti } from "../celebrate";
+import { Balance, ChildFrame, PictureRow, SwitchAvatar, TapShield, TickMark } from "../child";
+import { PinCheck } from "../pin";
+import { Button, ChunkyButton, ChunkyCard, Column, Row, Sheet, Words } from "../ui";
+import { ProudWren } from "./ProudWren";
+
+export function Finish({ checklist }) {
+  const { t } = useTranslation("checklist");
+  const { isLandscape, isShort, isNarrow, isLargeText } = useLayout();
+  const finish = useFinish(checklist);
+  const { routine } = checklist;
+  const Stage = isLandscape ? Row : Column;
+  const isSnug = isShort || isNarrow;
+
+  return (
+    <ChildFrame
+      tinted
+      header={
+        <Row justify="space-between">
+          <SwitchAvatar />
+          <Balance />
+        </Row>
+      }
+      footer={
+        <ChunkyButton large icon={House} label={t("finish.home")} onPress={checklist.leave} />
+      }
+      overlay={
+        <>
+          {checklist.justFinished && <Confetti key={finish.isWaiting} />}
+          <TapShield />
+        </>
+      }
+    >
+      <Stage align="center" justify="center" gap={isSnug ? "xs" : "md"} style={styles.stage}>
+        <ProudWren pose={finish.isWaiting ? "cheering" : "carrying"} />
+        <Column align="center" gap={isSnug ? "sm" : "lg"} style={styles.words}>
+          <Words variant={isSnug || isLargeText ? "title" : "display"} heading={1} center>
+            {finish.title}
+          </Words>
+          {!isSnug && (
+            <PictureRow
+              round
+              items={routine.steps}
+              most={6}
+              size={52}
+              tone="card"
+              justify="center"
+            />
+          )}
+          <CoinsCard {...finish} />
+          {finish.isWaiting && (
+            <Button
+              pill
+              variant="text"
+              icon={Lock}
+              label={t("finish.approve")}
+              onPress={finish.askPin}
+            />
+          )}
+        </Column>
+      </Stage>
+      {finish.isAskingPin && (
+        <Sheet title={t("finish.pinTitle", { title: routine.title })} onClose={finish.closePin}>
+          <PinCheck onPass={finish.approve} />
+        </Sheet>
+      )}
+    </ChildFrame>
+  );
+}
+
+function CoinsCard({ coins, hint, isWaiting }) {
+  const { isLargeText, isNarrow } = useLayout();
+  const Line = isLargeText ? Column : Row;
+  return (
+    <ChunkyCard variant="flat" padding={isNarrow ? "md" : "lg"} style={styles.coins}>
+      <Line align="center">
+        <Coin size={52} />
+        <Column gap="none" grow={!isLargeText} style={styles.fitting}>
+          <Words variant={isNarrow ? "childLabel" : "step"} center={isLargeText}>
+            {coins}
+          </Words>
+          <Words tone="muted" center={isLargeText}>
+            {hint}
+          </Words>
+        </Column>
+        {!isWaiting && <TickMark size={36} />}
+      </Line>
+    </ChunkyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  words: { flexShrink: 1, width: "100%", maxWidth: sizes.sheet },
+  coins: { alignSelf: "stretch" },
+  fitting: { maxWidth: "100%" },
+});

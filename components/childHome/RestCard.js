@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { radius, space } from "../../design";
+import { formatRelativeDay, formatTime } from "../../utils/format";
+import { Blank, ChunkyCard, Column, Emoji, Row, Words } from "../ui";
+
+const POSES = { allDone: "cheering", dayOff: "holiday", free: "sleeping" };
+
+/** A day with nothing left to do, and what comes after it. */
+export function RestCard({ mood, next, today }) {
+  const { t } = useTranslation("child");
+  const styles = useStyles();
+  return (
+    <ChunkyCard padding="md" gap="none">
+      <Blank
+        chunky
+        pose={POSES[mood]}
+        title={t(`rest.${mood}.title`)}
+        message={t(`rest.${mood}.message`)}
+      />
+      {next && (
+        <Row justify="center" style={styles.next}>
+          <Emoji emoji={next.routine.icon} size={40} />
+          <Column gap="none" style={styles.words}>
+            <Words variant="childLabel">{t("rest.next", { title: next.routine.title })}</Words>
+            <Words variant="strong" tone="muted">
+              {t("rest.when", {
+                day: formatRelativeDay(next.date, today),
+                time: formatTime(next.routine.startTime),
+              })}
+            </Words>
+          </Column>
+        </Row>
+      )}
+    </ChunkyCard>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  next: { padding: space.md, borderRadius: radius.xl, backgroundColor: colors.sunken },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,82 @@
+import { router, useNavigation } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ChildTheme } from "../../context/ThemeContext";
+import { space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { useListed } from "../../hooks/useRecords";
+import { Logo } from "../art";
+import { OfflineChip } from "../shell";
+import { Blank, Button, Column, Grid, Page, Row, Words } from "../ui";
+import { ChildTile } from "./ChildTile";
+
+const WIDEST_TILE = 280;
+
+export function ChildPicker() {
+  const { t } = useTranslation("child");
+  const navigation = useNavigation();
+  const children = useListed("children");
+  const { fontScale, isLandscape, isShort, isNarrow } = useLayout();
+  const columns = columnsFor(children.length, isLandscape);
+  const isSnug = isShort || isNarrow;
+  const Title = isSnug ? Row : Column;
+
+  return (
+    <Page wide>
+      <Column align="center" justify="center" gap={isSnug ? "md" : "xxl"} style={styles.stage}>
+        <Title align="center" style={styles.title}>
+          <Logo size={isSnug ? 48 : 96} />
+          <Words variant={isSnug ? "title" : "display"} heading={1} center>
+            {t("picker.title")}
+          </Words>
+        </Title>
+        {children.length === 0 ? (
+          <Blank
+            compact
+            pose="thinking"
+            title={t("picker.nobody.title")}
+            message={t("picker.nobody.message")}
+            style={styles.nobody}
+          />
+        ) : (
+          <Grid
+            minWidth={130}
+            maxColumns={columns}
+            gap="lg"
+            style={{ width: "100%", maxWidth: columns * WIDEST_TILE * fontScale }}
+          >
+            {children.map((child) => (
+              <ChildTheme key={child.id} color={child.color}>
+                <ChildTile child={child} onPress={() => router.push(`/child/${child.id}`)} />
+              </ChildTheme>
+            ))}
+          </Grid>
+        )}
+      </Column>
+      <Row wrap justify="center">
+        <Button
+          pill
+          variant="quiet"
+          icon={Lock}
+          label={t("picker.grownUps")}
+          onPress={() => navigation.popTo("parent")}
+        />
+        <OfflineChip />
+      </Row>
+    </Page>
+  );
+}
+
+// Even rows: four are two by two, and six are two threes.
+function columnsFor(count, isLandscape) {
+  const rows = Math.ceil(count / (isLandscape ? 4 : 3));
+  return Math.ceil(count / rows);
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, paddingTop: space.md },
+  title: { maxWidth: "100%" },
+  nobody: { flexGrow: 0 },
+});

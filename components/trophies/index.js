@@ -1,0 +1,3 @@
+export { StreakCard } from "./StreakCard";
+export { TrophyCeremony } from "./TrophyCeremony";
+export { TrophyShelf } from "./TrophyShelf";

@@ -1,0 +1,19 @@
+import { dayOf, daysBetween } from "./days.js";
+import { TROPHY_THRESHOLDS } from "./streaks.js";
+
+// After this, a date needs its year.
+const OLD_AFTER_DAYS = 300;
+
+/** Every trophy: won, with its `earnedOn` day, or with the days `toGo`. One of those `isNext`. */
+export function trophyShelf(trophies, { current, today, timeZone }) {
+  const won = new Map(
+    trophies.map((trophy) => [trophy.threshold, dayOf(trophy.earnedAt, timeZone)]),
+  );
+  const next = TROPHY_THRESHOLDS.find((threshold) => !won.has(threshold));
+  return TROPHY_THRESHOLDS.map((threshold) => {
+    const earnedOn = won.get(threshold);
+    return earnedOn
+      ? { threshold, earnedOn, isOld: daysBetween(earnedOn, today) > OLD_AFTER_DAYS }
+      : { threshold, toGo: Math.max(1, threshold - current), isNext: threshold === next };
+  });
+}

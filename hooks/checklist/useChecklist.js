@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from "expo-router";
+import { useMemo, useState } from "react";
+
+import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
+import { isHandedIn, runIdOf } from "../../domain/runs";
+import { canOpenChecklist } from "../../domain/steps";
+import { goBack } from "../../services/navigation";
+import { useChild } from "../useChild";
+import { useCommand } from "../useCommand";
+import { useFeedback } from "../useFeedback";
+import { useRecord } from "../useRecords";
+import { checklistActions } from "./checklistActions";
+
+/** Holds nothing that a tick changes: each part follows its own slice of the run (see useSteps). */
+export function useChecklist() {
+  const { routineId, date } = useLocalSearchParams();
+  const family = useOpenFamily();
+  const child = useChild();
+  const routine = useRecord("routines", routineId);
+  const send = useCommand();
+  const play = useFeedback();
+  const childId = child.id;
+
+  // Fixed on opening, so that neither midnight nor a parent's edit takes it away half done.
+  const opened = useMemo(() => {
+    const { tables, today } = family.store.getState();
+    const key = { routineId, childId, date: date ?? today };
+    const runId = runIdOf(key);
+    const found = { routine: tables.routines.get(routineId), run: tables.runs.get(runId) };
+    const isOffered = canOpenChecklist({ ...key, ...found, today });
+    return { key, runId, isOffered, routineRevision: found.routine?.revision };
+  }, [family, routineId, childId, date]);
+
+  const isFinished = useFamilyState((state) => isHandedIn(state.tables.runs.get(opened.runId)));
+  const [wasUnfinished, setWasUnfinished] = useState(!isFinished);
+  if (!isFinished && !wasUnfinished) setWasUnfinished(true);
+
+  return useMemo(
+    () => ({
+      ...opened,
+      ...checklistActions({ ...opened, routine, family, send, play }),
+      child,
+      routine,
+      isFinished,
+      justFinished: isFinished && wasUnfinished,
+      switchMode: () =>
+        send("child.choose", { childId: child.id, oneStepMode: !child.oneStepMode }),
+      leave: () => goBack(`/child/${child.id}`),
+    }),
+    [opened, child, routine, isFinished, wasUnfinished, family, send, play],
+  );
+}
