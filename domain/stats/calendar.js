@@ -31,3 +31,9 @@ export function cellOf(day) {
   const mark = day.state === "missed" && share > 0 ? "some" : day.state;
   return { date: day.date, mark, share, day };
 }
+
+/** The marks for a key to some weeks: the usual five, and any other that they hold. */
+export function marksToExplain(weeks) {
+  const isUsed = (mark) => weeks.flat().some((cell) => cell?.mark === mark);
+  return ["complete", "some", "waiting", "missed", "off", ...["open", "locked"].filter(isUsed)];
+}

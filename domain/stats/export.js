@@ -123,3 +123,7 @@ function rowsOf(child, tables, today, t) {
 function wallClock(date, minute) {
   return new Date(Date.parse(date) + minute * 60_000).toISOString().slice(0, 16).replace("T", " ");
 }
+
+function pick(record, fields) {
+  return Object.fromEntries(fields.map((field) => [field, record[field]]));
+}

@@ -29,3 +29,12 @@ export function measure(view, span) {
     ...tally(days),
   };
 }
+
+/** "noRoutine" or "firstDay" until a child has anything to count, and "underWay" from then on. */
+export function stageOf(view, routines) {
+  if (view.firstDay < view.today) return "underWay";
+  if (tally(view.daysIn(view.shown)).done > 0) return "underWay";
+  return routines.some(({ childIds }) => childIds.includes(view.childId))
+    ? "firstDay"
+    : "noRoutine";
+}

@@ -1,5 +1,6 @@
 import { dayOf } from "../days.js";
 import { TROPHY_THRESHOLDS } from "../streaks.js";
+import { measure } from "./overview.js";
 import { byRoutine } from "./routines.js";
 import { partsOf } from "./spans.js";
 import { tally } from "./tally.js";
@@ -7,8 +8,7 @@ import { tally } from "./tally.js";
 /** Totals and bests over every day shown. A best is null until there is one. */
 export function recordsOf(view) {
   const days = view.daysIn(view.shown);
-  const tallied = (kind) =>
-    partsOf(view, view.shown, kind).map((part) => ({ ...part, ...tally(view.daysIn(part)) }));
+  const tallied = (kind) => partsOf(view, view.shown, kind).map((part) => measure(view, part));
   return {
     total: tally(days),
     dayCount: days.length,
@@ -16,7 +16,7 @@ export function recordsOf(view) {
     bestMonth: bestBy("done", tallied("month")),
     bestCoinDay: bestBy(
       "earned",
-      days.map((day) => ({ date: day.date, ...tally([day]) })),
+      days.map((day) => ({ from: day.date, to: day.date, ...tally([day]) })),
     ),
     mostDone: bestBy("done", byRoutine(days)),
   };

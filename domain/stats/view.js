@@ -39,6 +39,7 @@ export function viewOf(timeline, { weekStartsOn, isPremium }) {
     hasLockedDays: firstDay < from,
     isLocked: (date) => firstDay <= date && date < from,
     locksPartOf: (range) => later(range.from, firstDay) < from && firstDay <= range.to,
+    dayAt: (date) => (from <= date && date <= to ? timeline.dayAt(date) : null),
     clip,
     daysIn,
   };

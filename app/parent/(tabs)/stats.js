@@ -1,6 +1,39 @@
-import { HandOverButton } from "../../../components/shell";
-import { Page } from "../../../components/ui";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <Page inTabs title="stats" actions={<HandOverButton pill />} />;
+import { ChildChips } from "../../../components/history";
+import { ChildReport, SpanTabs, Starting, StatsTools } from "../../../components/stats";
+import { Page } from "../../../components/ui";
+import { useChildStats } from "../../../hooks/stats/useChildStats";
+import { useLayout } from "../../../hooks/useLayout";
+
+const ROOM_FOR_A_TOOLBAR = 1100;
+
+export default function StatsScreen() {
+  const { t } = useTranslation("stats");
+  const { choice, stats, stage } = useChildStats();
+  const { width, fontScale } = useLayout();
+  const scrollRef = useRef(null);
+
+  const hasToolbar = width / fontScale >= ROOM_FOR_A_TOOLBAR;
+  const tabs = stage === "underWay" && <SpanTabs stats={stats} />;
+  const tools = choice.child && <StatsTools childId={choice.child.id} />;
+  const actions = choice.child && (
+    <>
+      <ChildChips choice={choice} />
+      {hasToolbar && tabs}
+      {hasToolbar && tools}
+    </>
+  );
+
+  return (
+    <Page inTabs wide gap="md" title={t("title")} actions={actions} scrollRef={scrollRef}>
+      {!hasToolbar && tabs}
+      {stage === "underWay" ? (
+        <ChildReport stats={stats} tools={!hasToolbar && tools} scrollRef={scrollRef} />
+      ) : (
+        <Starting stage={stage} stats={stats} tools={!hasToolbar && tools} />
+      )}
+    </Page>
+  );
 }

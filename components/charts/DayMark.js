@@ -1,0 +1,83 @@
+import Lock from "lucide-react-native/icons/lock";
+import { View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import { themedStyles, useTheme } from "../../context/ThemeContext";
+import { radius, space } from "../../design";
+import { Icon, Words } from "../ui";
+
+const INKS = {
+  complete: "onPrimary",
+  waiting: "coin",
+  off: "muted",
+  blank: "muted",
+  locked: "muted",
+};
+const SMALL = 20;
+
+/** A day's state as a shape, which tells it without colour. `share` fills the ring of a part-done day. */
+export function DayMark({ mark, share = 0.65, size, label }) {
+  const styles = useStyles();
+  const hasRing = (mark === "some" || mark === "open") && share > 0;
+  const ink = INKS[mark] ?? "text";
+  return (
+    <View
+      style={[
+        styles.mark,
+        styles[mark],
+        size < SMALL && styles[`${mark}Small`],
+        { width: size, height: size },
+      ]}
+    >
+      {hasRing && <Ring size={size} share={share} />}
+      {label && (
+        <Words variant={ink === "muted" ? "note" : "label"} tone={ink} style={styles.label}>
+          {label}
+        </Words>
+      )}
+      {mark === "off" && <View style={[styles.dash, label && styles.underLabel]} />}
+      {mark === "locked" && <Icon icon={Lock} size={11} tone="muted" strokeWidth={2.6} />}
+    </View>
+  );
+}
+
+function Ring({ size, share }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const strokeWidth = size < SMALL ? 2.5 : 4;
+  const middle = size / 2;
+  const circle = { cx: middle, cy: middle, r: middle - strokeWidth / 2, strokeWidth, fill: "none" };
+  const length = 2 * Math.PI * circle.r;
+  return (
+    <Svg width={size} height={size} style={styles.ring}>
+      <Circle {...circle} stroke={colors.hairline} />
+      <Circle
+        {...circle}
+        stroke={colors.primary}
+        strokeDasharray={`${share * length} ${length}`}
+        transform={`rotate(-90 ${middle} ${middle})`}
+      />
+    </Svg>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  mark: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  complete: { backgroundColor: colors.primary },
+  waiting: {
+    backgroundColor: colors.coinSoft,
+    borderColor: colors.coin,
+    borderStyle: "dashed",
+    borderWidth: 2,
+  },
+  waitingSmall: { borderWidth: 1.5 },
+  missed: { borderColor: colors.outline, borderWidth: 1 },
+  open: { backgroundColor: colors.primarySoft, borderRadius: radius.sm },
+  openSmall: { borderRadius: space.xs },
+  locked: { backgroundColor: colors.sunken, borderRadius: radius.sm },
+  lockedSmall: { borderRadius: space.xs },
+  ring: { position: "absolute" },
+  label: { flexShrink: 0, position: "relative" },
+  dash: { width: 9, height: 2, borderRadius: 1, backgroundColor: colors.outline },
+  underLabel: { position: "absolute", bottom: space.xs },
+}));

@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { themedStyles } from "../../context/ThemeContext";
+import { radius, sizes, space } from "../../design";
+import { dayNumberOf, weekdaysFrom } from "../../domain/days";
+import { useLayout } from "../../hooks/useLayout";
+import { formatWeekday } from "../../utils/format";
+import { describeCell } from "../../utils/statsWords";
+import { Touchable, Words } from "../ui";
+import { DayMark } from "./DayMark";
+
+/** `weeks` are calendarOf's. The row that holds the day `framed` is picked out. */
+export function MonthGrid({ view, weeks, framed, onPick }) {
+  const { t } = useTranslation("stats");
+  const styles = useStyles();
+  const size = useLayout().isNarrow ? 35 : 38;
+
+  function renderCell(cell, place) {
+    const mark = cell && (
+      <DayMark mark={cell.mark} share={cell.share} size={size} label={dayNumberOf(cell.date)} />
+    );
+    if (!cell || cell.mark === "blank") {
+      return (
+        <View key={place} aria-hidden style={styles.cell}>
+          {mark}
+        </View>
+      );
+    }
+    return (
+      <Touchable
+        key={place}
+        label={t("day.spoken", describeCell(cell, view.today))}
+        onPress={() => onPick(cell)}
+        style={styles.cell}
+      >
+        {mark}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weekdaysFrom(view.weekStartsOn).map((weekday) => (
+          <Words key={weekday} variant="caption" tone="muted" center grow style={styles.weekday}>
+            {formatWeekday(weekday, "narrow")}
+          </Words>
+        ))}
+      </View>
+      {weeks.map((cells, row) => (
+        <View
+          key={row}
+          style={[
+            styles.week,
+            framed && cells.some((cell) => cell?.date === framed) && styles.framed,
+          ]}
+        >
+          {cells.map(renderCell)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexGrow: 1, justifyContent: "space-between", marginHorizontal: -space.sm },
+  week: { flexDirection: "row", borderRadius: radius.md },
+  framed: { boxShadow: `0 0 0 2px ${colors.chart}` },
+  weekday: { marginBottom: space.xs },
+  cell: { flex: 1, alignItems: "center", justifyContent: "center", height: sizes.target },
+}));

@@ -1,0 +1,30 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Blank } from "../ui";
+import { CoinDay } from "./CoinDay";
+import { CoinSum } from "./CoinSum";
+import { FeedList } from "./FeedList";
+
+/** A child's own history, in pictures. Where the free plan's days end, it simply ends. */
+export function CoinStory({ feed, sum }) {
+  const { t } = useTranslation("stats");
+  const { today, hasLockedDays } = feed.view;
+  const renderItem = useCallback(({ item }) => <CoinDay entry={item} today={today} />, [today]);
+
+  if (feed.entries.length === 0) {
+    return (
+      <Blank chunky pose="carrying" title={t("story.empty")} message={t("story.emptyMessage")} />
+    );
+  }
+  const ending = (
+    <Blank
+      compact
+      pose={hasLockedDays ? "sleeping" : "waving"}
+      title={t(hasLockedDays ? "story.older" : "story.began")}
+    />
+  );
+  return (
+    <FeedList feed={feed} header={<CoinSum sum={sum} />} ending={ending} renderItem={renderItem} />
+  );
+}

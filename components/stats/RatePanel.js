@@ -1,0 +1,97 @@
+import Equal from "lucide-react-native/icons/equal";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { formatDay } from "../../utils/format";
+import { describeRate, formatRate, labelPart, nameBefore, nameSpan } from "../../utils/statsWords";
+import { BarChart } from "../charts";
+import { unlockHistory } from "../history";
+import { Column, Icon, Row, Words } from "../ui";
+import { Panel } from "./Panel";
+import { SpanArrows } from "./SpanArrows";
+
+export const RATE_TONES = { up: "chart", chosen: "primary" };
+
+// A dip is said plainly, and never in red.
+const TRENDS = {
+  1: { name: "up", icon: TrendingUp, tone: "primary" },
+  0: { name: "level", icon: Equal, tone: "muted" },
+  [-1]: { name: "down", icon: TrendingDown, tone: "muted" },
+};
+
+export function RatePanel({ stats: { view, span, overview, moveTo } }) {
+  const { t } = useTranslation("stats");
+  const { isWide, isShort, fontScale } = useLayout();
+  const { total, parts, before } = overview;
+  const title = nameSpan(span, view.today);
+
+  const columns = parts.map((part) => ({
+    label: labelPart(part, span),
+    up: part.percent,
+    upCaption: part.hasDays ? formatRate(part.percent) : null,
+    isLocked: part.isLocked,
+    reading: t("reading", {
+      name: nameSpan(part, view.today),
+      value: part.isLocked ? t("locked.short") : describeRate(part),
+    }),
+  }));
+
+  return (
+    <Panel
+      testID="rate"
+      gap="xs"
+      title={title}
+      note={total.isCutShort && t("locked.countedFrom", { day: formatDay(total.from) })}
+      action={span.kind !== "all" && <SpanArrows {...{ view, span, moveTo }} />}
+    >
+      <Row wrap gap="none">
+        <Words variant="hero" style={styles.hero}>
+          {formatRate(total.percent)}
+        </Words>
+        <Column gap="none" style={[styles.beside, { flexBasis: 110 * fontScale }]}>
+          <Words variant="strong">
+            {total.counted > 0
+              ? t("rate.of", { done: total.done, count: total.counted })
+              : t("rate.nothingYet")}
+          </Words>
+          {before && <Trend total={total} before={before} />}
+          {total.waiting > 0 && (
+            <Words variant="note" tone="coin">
+              {t("rate.waiting", { count: total.waiting })}
+            </Words>
+          )}
+        </Column>
+      </Row>
+      <Column justify="flex-end" style={styles.beside}>
+        <BarChart
+          key={`${span.kind} ${span.from}`}
+          columns={columns}
+          summary={t(`rate.summary.${parts[0].kind}`, { name: title, value: describeRate(total) })}
+          tones={RATE_TONES}
+          max={100}
+          height={isWide && !isShort ? 104 : 60}
+          onUnlock={unlockHistory}
+        />
+      </Column>
+    </Panel>
+  );
+}
+
+function Trend({ total, before }) {
+  const { t } = useTranslation("stats");
+  const { name, icon, tone } = TRENDS[Math.sign(total.percent - before.percent)];
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} size={15} tone={tone} />
+      <Words variant="label" tone={tone}>
+        {t(`rate.${name}`, { percent: formatRate(before.percent), when: nameBefore(before) })}
+      </Words>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { marginEnd: space.md }, beside: { flexGrow: 1 } });

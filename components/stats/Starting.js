@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+
+import { addDays, dayNumberOf, eachDay, weekdayOf } from "../../domain/days";
+import { cellOf } from "../../domain/stats/calendar";
+import { formatWeekday } from "../../utils/format";
+import { DayMark } from "../charts";
+import { Blank, Card, Column, ListGroup, ListRow, Row, Words } from "../ui";
+import { Pair, Panel } from "./Panel";
+
+const AHEAD = { approval: "🪙", trophy: "🏆", week: "📈" };
+
+/** What Stats shows until there is something to count. */
+export function Starting({ stage, stats: { view, child }, tools }) {
+  const { t } = useTranslation("stats");
+  const words = (part) => t(`starting.${stage}.${part}`, { name: child?.name });
+
+  if (stage !== "firstDay") {
+    const href = child
+      ? { pathname: "/parent/routines/new", params: { childId: child.id } }
+      : "/parent/children/new";
+    const action = { label: words("action"), icon: Plus, onPress: () => router.push(href) };
+    return (
+      <Blank pose="thinking" title={words("title")} message={words("message")} action={action} />
+    );
+  }
+
+  return (
+    <>
+      <Pair minWidth={330}>
+        <Card gap="none">
+          <Blank pose="cheering" title={words("title")} message={words("message")} />
+          <FirstWeek view={view} />
+        </Card>
+        <Panel gap="none" title={t("starting.ahead")}>
+          <ListGroup bare>
+            {Object.entries(AHEAD).map(([name, emoji]) => (
+              <ListRow
+                key={name}
+                emoji={emoji}
+                title={t(`starting.${name}.when`)}
+                subtitle={t(`starting.${name}.what`)}
+              />
+            ))}
+          </ListGroup>
+        </Panel>
+      </Pair>
+      {tools}
+    </>
+  );
+}
+
+function FirstWeek({ view }) {
+  const { today } = view;
+  const { mark, share } = cellOf(view.dayAt(today));
+  return (
+    <Row aria-hidden gap="none">
+      {eachDay(today, addDays(today, 6)).map((date) => (
+        <Column key={date} grow gap="xs" align="center">
+          <Words variant="caption" tone="muted">
+            {formatWeekday(weekdayOf(date), "narrow")}
+          </Words>
+          <DayMark
+            mark={date === today ? mark : "blank"}
+            share={share}
+            size={36}
+            label={dayNumberOf(date)}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,5 @@
+export { ChildReport } from "./ChildReport";
+export { RoutineReport } from "./RoutineReport";
+export { SpanTabs } from "./SpanTabs";
+export { Starting } from "./Starting";
+export { StatsTools } from "./StatsTools";

@@ -1,0 +1,64 @@
+import { addDays, dayNumberOf, earlier, monthOf, weekdayOf } from "../domain/days";
+import { yearOf } from "../domain/stats/spans";
+import { i18n } from "../locales";
+import { formatDay, formatMonth, formatPercent, formatRelativeDay, formatWeekday } from "./format";
+
+const t = i18n.getFixedT(null, "stats");
+// Within half a year, a date needs no year to be understood.
+const RECENT_DAYS = 183;
+
+/** A dash, never 0%, when there was nothing to count. */
+export function formatRate(percent) {
+  return percent === null ? "–" : formatPercent(percent / 100);
+}
+
+export function describeRate({ done, counted, percent }) {
+  if (counted === 0) return t("rate.nothing");
+  return t("rate.withPercent", { done, count: counted, percent: formatRate(percent) });
+}
+
+/** "4 Jan – 10 Jan", with the year unless it is this one. */
+export function nameRange({ from, to }, today) {
+  const last = formatDay(to, yearOf(to) === yearOf(today) ? "short" : "dated");
+  return from === to ? last : t("span.range", { from: formatDay(from), to: last });
+}
+
+/** "Today", "Yesterday", or a date short enough for a heading. */
+export function nameRecentDay(date, today) {
+  if (date >= addDays(today, -1)) return formatRelativeDay(date, today);
+  return formatDay(date, date > addDays(today, -RECENT_DAYS) ? "weekday" : "dated");
+}
+
+function nameDay(date, today) {
+  return formatDay(date, yearOf(date) === yearOf(today) ? "full" : "complete");
+}
+
+export function nameSpan(span, today) {
+  const { kind, from } = span;
+  if (span.isCutShort) return nameRange({ from, to: earlier(span.to, today) }, today);
+  if (kind === "week") return nameRange(span, today);
+  if (kind === "day") return formatDay(from, "weekday");
+  if (kind === "month") return formatMonth(from, yearOf(from) === yearOf(today) ? "long" : "dated");
+  return kind === "year" ? yearOf(from) : t("span.since", { day: formatDay(from, "dated") });
+}
+
+/** The span before the one shown, to end a sentence: "in December". */
+export function nameBefore({ kind, from }) {
+  if (kind === "week") return t("span.weekBefore");
+  return t("span.in", { name: kind === "month" ? formatMonth(from) : yearOf(from) });
+}
+
+/** The few characters under a part's bar. */
+export function labelPart({ kind, from, to }, span) {
+  if (span.kind === "week") return formatWeekday(weekdayOf(from), "short");
+  if (span.kind === "month") return [...new Set([from, to].map(dayNumberOf))].join("–");
+  if (kind !== "month") return formatDay(from);
+  return formatMonth(monthOf(from), span.kind === "year" ? "short" : "shortDated");
+}
+
+export function describeCell({ date, mark, day }, today) {
+  const count = day?.routines.length;
+  const done = day?.routines.filter(({ outcome }) => outcome === "approved").length;
+  const state = t(`day.state.${mark === "off" && day.isDayOff ? "dayOff" : mark}`, { done, count });
+  return { name: nameDay(date, today), state };
+}
