@@ -1,3 +1,2 @@
-export function PuzzleShelf() {
-  return null;
-}
+export { PuzzleEditor } from "./PuzzleEditor";
+export { PuzzleShelf } from "./PuzzleShelf";

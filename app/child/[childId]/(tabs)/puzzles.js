@@ -1,5 +1,35 @@
-import { ChildPage } from "../../../../components/child";
+import { useTranslation } from "react-i18next";
 
-export default function Screen() {
-  return <ChildPage title="puzzles" />;
+import { ChildPage } from "../../../../components/child";
+import { Album, PuzzleCards, UnlockSheet } from "../../../../components/puzzles";
+import { Blank, Loading } from "../../../../components/ui";
+import { usePuzzlesTab } from "../../../../hooks/puzzles/useChildPuzzles";
+
+export default function PuzzlesScreen() {
+  const { t } = useTranslation("puzzles");
+  return (
+    <ChildPage title={t("title")}>
+      <Puzzles />
+    </ChildPage>
+  );
+}
+
+function Puzzles() {
+  const { t } = useTranslation("puzzles");
+  const { isLoaded, isEmpty, toPlay, album, offered, open, unlock, closeOffer } = usePuzzlesTab();
+  if (!isLoaded) return <Loading />;
+  if (isEmpty) {
+    return (
+      <Blank chunky pose="thinking" title={t("tab.empty.title")} message={t("tab.empty.message")} />
+    );
+  }
+  return (
+    <>
+      <PuzzleCards puzzles={toPlay} onOpen={open} />
+      <Album puzzles={album} onOpen={open} />
+      {offered && (
+        <UnlockSheet puzzle={offered} onUnlock={unlock} onPlay={open} onClose={closeOffer} />
+      )}
+    </>
+  );
 }

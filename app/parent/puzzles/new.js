@@ -1,0 +1,5 @@
+import { PuzzleEditor } from "../../../components/puzzleEditor";
+
+export default function NewPuzzleScreen() {
+  return <PuzzleEditor />;
+}

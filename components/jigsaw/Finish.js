@@ -1,0 +1,42 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { formatDay } from "../../utils/format";
+import { Wren } from "../art";
+import { ChunkyButton, Column, Words } from "../ui";
+
+const WORDS_HEIGHT = 190;
+const WREN = { smallest: 64, largest: 180 };
+
+/** Takes the emptied tray, of `height`. The wren gets whatever room the words leave. */
+export function Finish({ finishedOn, height, onReplay }) {
+  const { t } = useTranslation("puzzles");
+  const { fontScale } = useLayout();
+  const wrenSize = Math.min(height - WORDS_HEIGHT * fontScale, WREN.largest);
+
+  return (
+    <ScrollView contentContainerStyle={styles.finish}>
+      {wrenSize >= WREN.smallest && <Wren pose="cheering" size={wrenSize} />}
+      <Column gap="none">
+        <Words variant="title" heading={2} center>
+          {t("finish.title")}
+        </Words>
+        <Words center>{t("finish.since", { day: formatDay(finishedOn, "long") })}</Words>
+      </Column>
+      <ChunkyButton icon={RotateCcw} label={t("playAgain")} onPress={onReplay} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  finish: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.md,
+    padding: space.md,
+  },
+});

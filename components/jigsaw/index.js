@@ -1,0 +1,2 @@
+export { CutLines } from "./CutLines";
+export { Jigsaw } from "./Jigsaw";

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { useLayout } from "../../hooks/useLayout";
+import { PhotoTile } from "../photo";
+import { ChunkyButton, CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
+import { Frost } from "./Frost";
+
+const LARGEST_PHOTO = 280;
+const THAW = { transitionProperty: "opacity", transitionDuration: 900, transitionDelay: 150 };
+
+/** What a puzzle costs. When it is unlocked, the frost thaws off its picture. */
+export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsLeft } }) {
+  const { t } = useTranslation("puzzles");
+  const { height } = useLayout();
+  const isLocked = stage === "locked";
+  const size = Math.min(LARGEST_PHOTO, height / 3);
+
+  return (
+    <Column align="center">
+      <PhotoTile uri={uri} size={size} label={isLocked ? undefined : title || t("untitled")}>
+        <Animated.View style={[StyleSheet.absoluteFill, THAW, { opacity: isLocked ? 1 : 0 }]}>
+          <Frost uri={uri} isOpening={!isLocked} />
+        </Animated.View>
+      </PhotoTile>
+      <Row wrap gap="sm" justify="center">
+        <Pill size="medium" emoji="🧩" label={t("pieces", { count: pieces })} />
+        {isLocked && <CoinPill size="medium" amount={price} />}
+      </Row>
+      {isLocked && coinsLeft < 0 && (
+        <Meter
+          tone="gold"
+          height={12}
+          value={price + coinsLeft}
+          max={price}
+          style={{ width: size }}
+        />
+      )}
+      {isLocked && (
+        <Words variant="lead" tone="muted" center>
+          {coinsLeft < 0 ? t("offer.keepGoing") : t("offer.left", { count: coinsLeft })}
+        </Words>
+      )}
+    </Column>
+  );
+}
+
+/** Stays one button as the puzzle opens, so a double tap cannot skip the reveal. */
+export function UnlockButton({ puzzle, onUnlock, onPlay }) {
+  const { t } = useTranslation("puzzles");
+  if (puzzle.stage !== "locked") {
+    return <ChunkyButton large emoji="🧩" label={t("tab.play")} onPress={() => onPlay(puzzle)} />;
+  }
+  if (puzzle.coinsLeft < 0) {
+    return <ChunkyButton large disabled label={t("moreCoins", { count: -puzzle.coinsLeft })} />;
+  }
+  return (
+    <ChunkyButton large emoji="🔑" label={t("offer.unlock")} onPress={() => onUnlock(puzzle)} />
+  );
+}

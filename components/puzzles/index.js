@@ -1,0 +1,4 @@
+export { Album } from "./Album";
+export { PuzzleCards } from "./PuzzleCards";
+export { PuzzleOffer, UnlockButton } from "./PuzzleOffer";
+export { UnlockSheet } from "./UnlockSheet";
