@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { EndedNotice, LinkLine } from "../../components/account";
-import { Button, Grid } from "../../components/ui";
+import { Button, Row } from "../../components/ui";
 import { WelcomePage } from "../../components/welcome";
 import { useServices } from "../../context/ServicesContext";
 import { useServerConfig } from "../../hooks/useServerConfig";
@@ -17,14 +17,15 @@ export default function WelcomeScreen() {
     <WelcomePage>
       <EndedNotice />
       <Button large label={t("welcome.create")} onPress={() => router.push("/register")} />
-      <Grid minWidth={140} maxColumns={2} gap="sm">
+      <Row wrap gap="sm">
         <Button
+          grow
           variant="quiet"
           label={t("signIn.action")}
           onPress={() => router.push("/sign-in")}
         />
-        <Button variant="quiet" label={t("join.link")} onPress={() => router.push("/join")} />
-      </Grid>
+        <Button grow variant="quiet" label={t("join.link")} onPress={() => router.push("/join")} />
+      </Row>
       {WelcomeExtra && <WelcomeExtra />}
       <LinkLine
         message={t("welcome.free")}

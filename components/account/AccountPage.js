@@ -10,36 +10,49 @@ import { ScenePanel } from "../welcome";
 const DISC = 88;
 const HEIGHT_FOR_WREN = 700;
 
-/** A page on the way in: one narrow column, which a tablet shows with Welcome's scene. */
+/** A page on the way in. A tablet adds Welcome's scene; a phone on its side splits it in two. */
 export function AccountPage({ pose = "waving", title, message, children, ...page }) {
   const styles = useStyles();
   const { height, isWide, isShort, isLandscape, isLargeText } = useLayout();
   const hasScene = isWide && !isShort;
-  const hasWren = pose && !hasScene && !isLargeText && height >= HEIGHT_FOR_WREN;
+  const isSplit = isWide && isShort && !isLargeText;
+  const hasRoom = isSplit ? Boolean(title) : height >= HEIGHT_FOR_WREN && !isLargeText;
+  const hasWren = Boolean(pose) && !hasScene && hasRoom;
 
   return (
     <View style={[styles.frame, isLandscape && styles.sideBySide]}>
       {hasScene && <ScenePanel heightShare={0.24} />}
       <Page {...page}>
-        <Column gap="lg" style={[styles.column, hasScene && isLandscape && styles.centred]}>
-          {hasWren && (
-            <View style={styles.disc}>
-              <Wren pose={pose} size={DISC * 0.74} />
-            </View>
-          )}
-          {title ? (
-            <Column gap="xs">
-              <Words variant="title" heading={1} center>
-                {title}
-              </Words>
-              {message ? (
+        <Column
+          gap="lg"
+          style={[
+            styles.column,
+            hasScene && isLandscape && styles.centred,
+            isSplit && styles.split,
+          ]}
+        >
+          {(hasWren || title) && (
+            <Column gap="xs" align="center" style={isSplit && styles.aside}>
+              {hasWren && (
+                <View style={[styles.disc, title && styles.overTitle]}>
+                  <Wren pose={pose} size={DISC * 0.74} />
+                </View>
+              )}
+              {title && (
+                <Words variant="title" heading={1} center>
+                  {title}
+                </Words>
+              )}
+              {message && (
                 <Words tone="muted" center>
                   {message}
                 </Words>
-              ) : null}
+              )}
             </Column>
-          ) : null}
-          {children}
+          )}
+          <Column gap="lg" grow={isSplit}>
+            {children}
+          </Column>
         </Column>
       </Page>
     </View>
@@ -56,6 +69,9 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xxl,
     paddingBottom: space.huge,
   },
+  split: { flexDirection: "row", gap: space.xxxl, maxWidth: sizes.form },
+  aside: { width: "40%" },
+  overTitle: { marginBottom: space.md },
   disc: {
     alignItems: "center",
     alignSelf: "center",

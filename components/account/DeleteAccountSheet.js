@@ -1,24 +1,17 @@
-import { useMutation } from "@tanstack/react-query";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSession } from "../../context/DeviceContext";
-import { showToast } from "../../services/toast";
-import { describeError } from "../../utils/describeError";
+import { useDeleteAccount } from "../../hooks/account/useWayOut";
 import { TextField } from "../fields";
-import { Banner, ConfirmSheet } from "../ui";
+import { ConfirmSheet } from "../ui";
+import { RequestFailure } from "./RequestFailure";
 
 /** `message` says what goes with this account; `children` add any further warning. */
 export function DeleteAccountSheet({ message, onClose, children }) {
   const { t } = useTranslation("account");
-  const session = useSession();
+  const deletion = useDeleteAccount();
   const [typed, setTyped] = useState("");
   const word = t("deletion.word");
-  const deletion = useMutation({
-    mutationFn: () => session.deleteAccount(),
-    onSuccess: () => showToast({ message: t("deletion.done") }),
-  });
 
   return (
     <ConfirmSheet
@@ -41,9 +34,7 @@ export function DeleteAccountSheet({ message, onClose, children }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      {deletion.error && (
-        <Banner tone="danger" icon={CircleAlert} message={describeError(deletion.error)} />
-      )}
+      <RequestFailure error={deletion.error} />
     </ConfirmSheet>
   );
 }

@@ -1,10 +1,11 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { sizes, typography } from "../../design";
+import { LIMITS } from "../../domain/limits";
 import { Field, TextField } from "../fields";
-import { Banner, Button } from "../ui";
+import { Button } from "../ui";
+import { RequestFailure } from "./RequestFailure";
 
 export function EmailField(props) {
   const { t } = useTranslation("account");
@@ -41,6 +42,22 @@ export function NewPasswordField(props) {
   return <PasswordField autoComplete="new-password" hint={t("passwordHint")} {...props} />;
 }
 
+export function FamilyNameField(props) {
+  const { t } = useTranslation("account");
+  return (
+    <Field
+      as={TextField}
+      name="name"
+      label={t("familyName")}
+      limit={LIMITS.title}
+      autoFocus
+      autoCapitalize="words"
+      autoComplete="off"
+      {...props}
+    />
+  );
+}
+
 export function CodeField(props) {
   const { t } = useTranslation("account");
   return (
@@ -58,10 +75,10 @@ export function CodeField(props) {
 }
 
 /** A request form's main button, under whatever went wrong that is about no one field. */
-export function FormSubmit({ form, label }) {
+export function FormSubmit({ form, label, wording }) {
   return (
     <>
-      {form.error ? <Banner tone="danger" icon={CircleAlert} message={form.error} /> : null}
+      <RequestFailure error={form.error} wording={wording} />
       <Button large label={label} busy={form.isBusy} onPress={form.submit} />
     </>
   );

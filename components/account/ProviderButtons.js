@@ -1,12 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useTheme } from "../../context/ThemeContext";
-import { describeError } from "../../utils/describeError";
-import { Banner, Column } from "../ui";
+import { Column } from "../ui";
+import { RequestFailure } from "./RequestFailure";
 
 /** Each provider's own button. `send(name, credential)` takes its answer to the server. */
 export function ProviderButtons({ providers, send }) {
@@ -26,13 +25,7 @@ export function ProviderButtons({ providers, send }) {
           <provider.Button key={provider.name} isDark={isDark} onPress={() => mutate(provider)} />
         ))}
       </Suspense>
-      {error && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={error.code === "bad_credentials" ? t("providerRefused") : describeError(error)}
-        />
-      )}
+      <RequestFailure error={error} wording={{ bad_credentials: t("providerRefused") }} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { usePinCheck } from "../../hooks/usePinCheck";
 import { Button, Row } from "../ui";
-import { ForgottenPinSheet } from "./ForgottenPinSheet";
+import { ChangePinSheet } from "./ChangePinSheet";
 import { PinEntry } from "./PinEntry";
 
 /** Asks for the family's PIN, and calls `onPass` when it is right or has been reset. */
@@ -26,7 +26,9 @@ export function PinCheck({ header, onPass }) {
       <Row justify="center">
         <Button variant="text" label={t("forgot")} onPress={() => setForgotten(true)} />
       </Row>
-      {isForgotten && <ForgottenPinSheet onChanged={onPass} onClose={() => setForgotten(false)} />}
+      {isForgotten && (
+        <ChangePinSheet isForgotten onChanged={onPass} onClose={() => setForgotten(false)} />
+      )}
     </>
   );
 }

@@ -1,3 +1,12 @@
-export function TimeZoneBanner() {
-  return null;
-}
+export { AccountSettings } from "./AccountSettings";
+export { ChoiceList } from "./ChoiceList";
+export { Colophon } from "./Colophon";
+export { DeviceSettings } from "./DeviceSettings";
+export { FamilySettings } from "./FamilySettings";
+export { InviteCard } from "./InviteCard";
+export { ParentList } from "./ParentList";
+export { RefusedChanges } from "./RefusedChanges";
+export { SettingsPage } from "./SettingsPage";
+export { SyncSummary } from "./SyncSummary";
+export { TimeZoneBanner } from "./TimeZoneBanner";
+export { TwoColumns } from "./TwoColumns";

@@ -1,9 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { LIMITS } from "../../domain/limits";
-import { EndedNotice } from "../account";
-import { Field, TextField } from "../fields";
+import { EndedNotice, FamilyNameField } from "../account";
 import { Button, ListGroup, ListRow } from "../ui";
 import { SetupPage } from "./SetupPage";
 import { SignedInAs } from "./SignedInAs";
@@ -13,16 +11,9 @@ export function NameStep({ control, submit }) {
   return (
     <SetupPage step="name" title={t("setup.name.title")} message={t("setup.name.message")}>
       <EndedNotice />
-      <Field
-        as={TextField}
+      <FamilyNameField
         control={control}
-        name="name"
-        label={t("familyName")}
         placeholder={t("setup.name.example")}
-        limit={LIMITS.title}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
         enterKeyHint="next"
         onSubmitEditing={submit}
       />

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useUser } from "../../context/DeviceContext";
-import { useSignOut } from "../../hooks/account/useSignOut";
+import { useSignOut } from "../../hooks/account/useWayOut";
 import { DeleteAccountSheet } from "../account";
 import { Button, Column, Row, Words } from "../ui";
 

@@ -12,9 +12,11 @@ import { ScenePanel } from "./ScenePanel";
 export function WelcomePage({ children }) {
   const { t } = useTranslation("account");
   const styles = useStyles();
-  const { isLandscape, isNarrow, isShort } = useLayout();
+  const layout = useLayout();
+  const { isLandscape, isNarrow, isShort, isWide } = layout;
   const isTight = isNarrow || isShort;
-  const scene = <ScenePanel plays heightShare={isNarrow ? 0.3 : 0.42} style={styles.growing} />;
+  const isRoomy = isWide && !isShort;
+  const scene = <ScenePanel plays heightShare={isNarrow ? 0.32 : 0.42} style={styles.growing} />;
 
   return (
     <View role="main" style={styles.page}>
@@ -27,9 +29,12 @@ export function WelcomePage({ children }) {
       >
         {!isLandscape && scene}
         <SafeAreaView edges={["bottom", "right"]}>
-          <Column gap={isTight ? "lg" : "xxxl"} style={[styles.column, isTight && styles.tight]}>
+          <Column
+            gap={isTight ? "lg" : "xxxl"}
+            style={[styles.column, isTight && styles.tight, isRoomy && styles.roomy]}
+          >
             <Column gap={isTight ? "xs" : "sm"}>
-              <Words variant={isNarrow ? "title" : "display"} heading={1} center>
+              <Words variant={nameVariant(layout)} heading={1} center>
                 {t("appName")}
               </Words>
               <Words variant={isTight ? "body" : "lead"} tone="muted" center>
@@ -44,6 +49,12 @@ export function WelcomePage({ children }) {
   );
 }
 
+// The largest size at which the name stays on one line.
+function nameVariant({ isNarrow, isWide, isShort, isLargeText }) {
+  if (isNarrow || isLargeText) return "title";
+  return isWide && !isShort ? "hero" : "display";
+}
+
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
   scroller: { flex: 1 },
@@ -56,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: space.sm,
     paddingHorizontal: space.xxl,
   },
+  roomy: { paddingTop: space.giant, paddingBottom: space.giant },
   tight: { paddingTop: space.lg, paddingHorizontal: space.lg },
 }));

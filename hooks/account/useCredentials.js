@@ -1,15 +1,12 @@
 import { useSession } from "../../context/DeviceContext";
-import { credentialsSchema, typedCode } from "../../domain/schemas/account";
-import { string } from "../../domain/schemas/fields";
+import { credentialsSchema } from "../../domain/schemas/account";
+import { resetRequestSchema, resetSchema, signInSchema } from "../../domain/schemas/accountForms";
 import { useRequestForm } from "./useRequestForm";
-
-/** An existing password is simply right or wrong, whatever its length. */
-export const knownPassword = string().min(1, "required");
 
 const WAYS_IN = {
   register: { path: "/auth/register", schema: credentialsSchema },
-  signIn: { path: "/auth/login", schema: credentialsSchema.extend({ password: knownPassword }) },
-  reset: { path: "/auth/reset", schema: credentialsSchema.extend({ code: typedCode }) },
+  signIn: { path: "/auth/login", schema: signInSchema },
+  reset: { path: "/auth/reset", schema: resetSchema },
 };
 
 // What a second try hears when the first one worked but its answer was lost.
@@ -41,7 +38,7 @@ export function useCredentials(way, { email = "", onSent } = {}) {
 export function useResetCodeRequest({ email = "", onSent }) {
   const { api } = useSession();
   return useRequestForm({
-    schema: credentialsSchema.pick({ email: true }),
+    schema: resetRequestSchema,
     values: { email },
     send: (values) => api.post("/auth/forgot", values),
     onSent,

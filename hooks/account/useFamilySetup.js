@@ -3,19 +3,16 @@ import { useMutation } from "@tanstack/react-query";
 import { usePreference, useSession, useUser } from "../../context/DeviceContext";
 import { useServices } from "../../context/ServicesContext";
 import { blankChild } from "../../domain/blankChild";
+import { familyNameSchema } from "../../domain/schemas/accountForms";
 import { childSchema } from "../../domain/schemas/child";
-import { familySchema } from "../../domain/schemas/family";
 import { deviceTimeZone } from "../../services/deviceTimeZone";
 import { enterFamily } from "../../services/enterFamily";
 import { firstWeekday } from "../../services/firstWeekday";
 import { createFamilyKey } from "../../services/keys";
 import { newId } from "../../services/random";
-import { describeError } from "../../utils/describeError";
 import { useSchemaForm } from "../useEditor";
 
 export const SETUP_STEPS = ["name", "pin", "child"];
-
-const nameSchema = familySchema.pick({ name: true });
 
 /**
  * Each answer goes into a draft on the device before anything is sent, so a restart or a lost answer
@@ -27,7 +24,7 @@ export function useFamilySetup() {
   const uid = useUser()?.uid;
   const [saved, saveDraft] = usePreference("setupDraft");
   const draft = saved && saved.uid === uid ? saved : { uid, step: "name", name: "" };
-  const nameForm = useSchemaForm(nameSchema, { name: draft.name });
+  const nameForm = useSchemaForm(familyNameSchema, { name: draft.name });
   const childForm = useSchemaForm(childSchema, draft.child ?? blankChild());
   const earlierStep = SETUP_STEPS[SETUP_STEPS.indexOf(draft.step) - 1];
 
@@ -60,7 +57,7 @@ export function useFamilySetup() {
       form: childForm,
       submit: () => submitChild(),
       isBusy: creation.isPending,
-      error: creation.error && describeError(creation.error),
+      error: creation.error,
     },
   };
 }

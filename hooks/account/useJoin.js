@@ -1,14 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod/v3";
 
 import { useSession, useUser } from "../../context/DeviceContext";
-import { typedCode } from "../../domain/schemas/account";
+import { joinSchema } from "../../domain/schemas/accountForms";
 import { enterFamily } from "../../services/enterFamily";
 import { showToast } from "../../services/toast";
 import { useRequestForm } from "./useRequestForm";
-
-const joinSchema = z.object({ code: typedCode });
 
 /** Takes the invite code first. Someone with no account yet makes one, and the code then goes. */
 export function useJoin() {

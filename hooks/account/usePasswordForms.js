@@ -1,18 +1,15 @@
-import { z } from "zod/v3";
-
 import { useSession } from "../../context/DeviceContext";
-import { password } from "../../domain/schemas/account";
-import { knownPassword } from "./useCredentials";
+import {
+  firstPasswordSchema,
+  passwordChangeSchema,
+  passwordProofSchema,
+} from "../../domain/schemas/accountForms";
 import { useRequestForm } from "./useRequestForm";
-
-const proofSchema = z.object({ password: knownPassword });
-const firstPasswordSchema = z.object({ password });
-const changeSchema = z.object({ currentPassword: knownPassword, password });
 
 export function usePasswordProof(onSent) {
   const { api } = useSession();
   return useRequestForm({
-    schema: proofSchema,
+    schema: passwordProofSchema,
     values: { password: "" },
     fieldOf: { wrong_password: "password" },
     send: (proof) => api.post("/account/verify", proof),
@@ -23,7 +20,7 @@ export function usePasswordProof(onSent) {
 export function usePasswordChange({ hasPassword, onSent }) {
   const { api } = useSession();
   return useRequestForm({
-    schema: hasPassword ? changeSchema : firstPasswordSchema,
+    schema: hasPassword ? passwordChangeSchema : firstPasswordSchema,
     values: { currentPassword: "", password: "" },
     fieldOf: { wrong_password: "currentPassword" },
     send: (passwords) => api.post("/account/password", passwords),

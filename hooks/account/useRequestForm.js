@@ -11,7 +11,6 @@ export function useRequestForm({ schema, values, send, fieldOf = {}, onSent }) {
   const form = useSchemaForm(schema, values);
   // Not cached, since the values may hold a password.
   const request = useMutation({ mutationFn: (input) => send(input), gcTime: 0 });
-  const message = request.error ? describeError(request.error) : null;
   const faultyField = fieldOf[request.error?.code];
 
   const submit = form.handleSubmit((input) => {
@@ -19,7 +18,10 @@ export function useRequestForm({ schema, values, send, fieldOf = {}, onSent }) {
   });
 
   function field(name) {
-    const fault = name === faultyField && { error: message, onChange: () => request.reset() };
+    const fault = name === faultyField && {
+      error: describeError(request.error),
+      onChange: () => request.reset(),
+    };
     return { control: form.control, name, onSubmitEditing: () => submit(), ...fault };
   }
 
@@ -28,7 +30,7 @@ export function useRequestForm({ schema, values, send, fieldOf = {}, onSent }) {
     getValues: form.getValues,
     submit: () => submit(),
     isBusy: request.isPending,
-    error: faultyField ? null : message,
+    error: faultyField ? null : request.error,
 
     /** Props for a field whose return key moves on to `name`. */
     leadingTo: (name) => ({

@@ -1,18 +1,7 @@
-import { newParent } from "../apiClient.js";
-import { button, enterPin, heading } from "../browser/actions.js";
+import { nameFamily, withoutFamily } from "../browser/account.js";
+import { button, enterPin } from "../browser/actions.js";
 
 const signedOut = { family: () => null, device: { reducedMotion: "reduce" } };
-
-async function withoutFamily(server) {
-  const { accessToken, refreshToken, user } = await newParent(server, { email: "me@example.com" });
-  return { session: { accessToken, refreshToken, user } };
-}
-
-async function nameFamily(page) {
-  await page.getByLabel("Family name").fill("The Early Birds");
-  await button(page, "Next").click();
-  await heading(page, "Choose a parent PIN").waitFor();
-}
 
 export const stops = [
   { name: "welcome", path: "/welcome", ...signedOut },
@@ -39,7 +28,7 @@ export const stops = [
   { name: "join", path: "/join", ...signedOut },
   { name: "privacy", path: "/privacy", ...signedOut },
   { name: "setup-name", path: "/setup", family: withoutFamily },
-  { name: "setup-pin", path: "/setup", family: withoutFamily, reach: nameFamily },
+  { name: "setup-pin", path: "/setup", family: withoutFamily, reach: (page) => nameFamily(page) },
   {
     name: "setup-child",
     path: "/setup",

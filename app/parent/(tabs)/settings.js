@@ -1,6 +1,32 @@
-import { HandOverButton } from "../../../components/shell";
+import { useTranslation } from "react-i18next";
+
+import { NotificationSettings } from "../../../components/notifications";
+import { PremiumSettings } from "../../../components/premium";
+import {
+  AccountSettings,
+  Colophon,
+  DeviceSettings,
+  FamilySettings,
+  TwoColumns,
+} from "../../../components/settings";
 import { Page } from "../../../components/ui";
 
-export default function Screen() {
-  return <Page inTabs title="settings" actions={<HandOverButton pill />} />;
+export default function SettingsScreen() {
+  const { t } = useTranslation("settings");
+  return (
+    <Page inTabs wide title={t("title")} gap="xxl">
+      <TwoColumns>
+        <>
+          <FamilySettings />
+          <PremiumSettings />
+          <NotificationSettings />
+        </>
+        <>
+          <DeviceSettings />
+          <AccountSettings />
+        </>
+      </TwoColumns>
+      <Colophon />
+    </Page>
+  );
 }

@@ -1,0 +1,94 @@
+import { newCoParent } from "../../test/apiClient.js";
+import {
+  familyWithPassword,
+  field,
+  parentTabs,
+  signIn,
+  storedText,
+  submit,
+} from "../../test/browser/account.js";
+import { button, cutApi, heading, restoreApi, text } from "../../test/browser/actions.js";
+import { expect, test } from "../../test/browser/fixtures.js";
+
+const DAY_MS = 24 * 60 * 60_000;
+
+test("signing out warns of unsent changes, then clears the device", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  const page = await openDevice(family, "/parent/settings");
+  await button(page, "Rename family").click();
+  await cutApi(page);
+  await submit(page, { "Family name": "The Night Owls" }, "Save");
+
+  await button(page, "Sign out").click();
+  await expect(page.getByRole("alert")).toContainText("1 change not sent yet");
+  expect(await storedText(page)).toContain("The Night Owls");
+  await button(page, "Sign out anyway").click();
+
+  await expect(heading(page, "Pennywren")).toBeVisible();
+  const left = await storedText(page);
+  for (const trace of [family.familyId, ava.id, "The Night Owls", family.session.refreshToken]) {
+    expect(left).not.toContain(trace);
+  }
+});
+
+test("the owner's deletion clears their other device and a co-parent's", async ({
+  server,
+  family,
+  openDevice,
+}) => {
+  await family.addChild();
+  const { accessToken, refreshToken, user } = await newCoParent(server, family.owner);
+  const session = { accessToken, refreshToken, user: { ...user, familyId: family.familyId } };
+  const coParent = await openDevice({ session });
+  const tablet = await openDevice(family, "/who");
+  const phone = await openDevice(family, "/parent/settings");
+  await expect(parentTabs(coParent)).toBeVisible();
+  await expect(button(tablet, /^Ava/)).toBeVisible();
+
+  await button(phone, "Delete account").click();
+  await expect(text(phone, "the whole family goes with it")).toBeVisible();
+  await expect(button(phone, "Delete for good")).toBeDisabled();
+  await field(phone, "Type DELETE to confirm").fill("delete ");
+  await button(phone, "Delete for good").click();
+
+  await expect(heading(phone, "Pennywren")).toBeVisible();
+  await expect(text(tablet, "This account has been deleted")).toBeVisible();
+  await expect(text(coParent, "You are no longer in that family")).toBeVisible();
+  for (const page of [phone, tablet, coParent]) {
+    expect(await storedText(page)).not.toContain(family.familyId);
+  }
+});
+
+test("routines done offline on two days outlive dead tokens", async ({ server, openDevice }) => {
+  server.clock.set("2027-01-04T07:20:00.000Z");
+  const family = await familyWithPassword(server);
+  const ava = await family.addChild();
+  await family.addRoutine(ava, { steps: [["Get dressed", "👕"]] });
+  const prepare = (context) => context.clock.install();
+  const page = await openDevice(family, `/child/${ava.id}`, { prepare });
+  await button(page, /^Morning/).waitFor();
+
+  await cutApi(page);
+  for (const daysUntilNext of [1, 2]) {
+    await button(page, /^Morning/).click();
+    await page.getByRole("checkbox", { name: "Get dressed" }).click();
+    await button(page, "I'm done!").click();
+    await button(page, "Back to my day").click();
+    await page.clock.fastForward(daysUntilNext * DAY_MS);
+  }
+
+  server.clock.set("2027-01-07T07:30:00.000Z");
+  await server.store.sessions.endAll(family.session.user.uid);
+  await restoreApi(page);
+  await page.clock.fastForward(5000);
+  await expect(text(page, "You were signed out")).toBeVisible();
+  await button(page, "Sign in").click();
+  await signIn(page, family.email);
+
+  const runs = async () =>
+    (await family.list("runs")).map((run) => `${run.date} ${run.status}`).sort();
+  await expect.poll(runs).toEqual(["2027-01-04 submitted", "2027-01-05 submitted"]);
+});
