@@ -14,6 +14,7 @@ const FACES = {
   didIt: { words: "oneStep.didIt", icon: Check },
   next: { words: "next", iconAfter: ArrowRight },
   asleep: { words: "imDone", emoji: "😴", disabled: true },
+  ready: { words: "imDone", emoji: "🥳", tone: "card" },
   awake: { words: "imDone", emoji: "🥳", tone: "primary" },
 };
 

@@ -3,22 +3,28 @@ import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { sizes } from "../../design";
 import { useFinish } from "../../hooks/checklist/useFinish";
 import { useLayout } from "../../hooks/useLayout";
 import { Coin } from "../art";
 import { Confetti } from "../celebrate";
-import { Balance, ChildFrame, PictureRow, SwitchAvatar, TapShield, TickMark } from "../child";
+import {
+  Balance,
+  ChildFrame,
+  PictureRow,
+  Scene,
+  SwitchAvatar,
+  TapShield,
+  TickMark,
+} from "../child";
 import { PinCheck } from "../pin";
 import { Button, ChunkyButton, ChunkyCard, Column, Row, Sheet, Words } from "../ui";
 import { ProudWren } from "./ProudWren";
 
 export function Finish({ checklist }) {
   const { t } = useTranslation("checklist");
-  const { isLandscape, isShort, isNarrow, isLargeText } = useLayout();
+  const { isShort, isNarrow, isLargeText } = useLayout();
   const finish = useFinish(checklist);
   const { routine } = checklist;
-  const Stage = isLandscape ? Row : Column;
   const isSnug = isShort || isNarrow;
 
   return (
@@ -40,34 +46,24 @@ export function Finish({ checklist }) {
         </>
       }
     >
-      <Stage align="center" justify="center" gap={isSnug ? "xs" : "md"} style={styles.stage}>
-        <ProudWren pose={finish.isWaiting ? "cheering" : "carrying"} />
-        <Column align="center" gap={isSnug ? "sm" : "lg"} style={styles.words}>
-          <Words variant={isSnug || isLargeText ? "title" : "display"} heading={1} center>
-            {finish.title}
-          </Words>
-          {!isSnug && (
-            <PictureRow
-              round
-              items={routine.steps}
-              most={6}
-              size={52}
-              tone="card"
-              justify="center"
-            />
-          )}
-          <CoinsCard {...finish} />
-          {finish.isWaiting && (
-            <Button
-              pill
-              variant="text"
-              icon={Lock}
-              label={t("finish.approve")}
-              onPress={finish.askPin}
-            />
-          )}
-        </Column>
-      </Stage>
+      <Scene picture={<ProudWren pose={finish.isWaiting ? "cheering" : "carrying"} />}>
+        <Words variant={isSnug || isLargeText ? "title" : "display"} heading={1} center>
+          {finish.title}
+        </Words>
+        {!isSnug && (
+          <PictureRow round items={routine.steps} most={6} size={52} tone="card" justify="center" />
+        )}
+        <CoinsCard {...finish} />
+        {finish.isWaiting && (
+          <Button
+            pill
+            variant="text"
+            icon={Lock}
+            label={t("finish.approve")}
+            onPress={finish.askPin}
+          />
+        )}
+      </Scene>
       {finish.isAskingPin && (
         <Sheet title={t("finish.pinTitle", { title: routine.title })} onClose={finish.closePin}>
           <PinCheck onPass={finish.approve} />
@@ -99,8 +95,6 @@ function CoinsCard({ coins, hint, isWaiting }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1 },
-  words: { flexShrink: 1, width: "100%", maxWidth: sizes.sheet },
   coins: { alignSelf: "stretch" },
   fitting: { maxWidth: "100%" },
 });

@@ -6,8 +6,8 @@ import { useOneStep } from "../../hooks/checklist/useOneStep";
 import { useReadAloud } from "../../hooks/checklist/useReadAloud";
 import { useLayout } from "../../hooks/useLayout";
 import { announce } from "../../services/announce";
-import { ChildBody, SayButton } from "../child";
-import { Column, Emoji, Row, Words } from "../ui";
+import { ChildBody, SayButton, Scene } from "../child";
+import { Emoji, Row, Words } from "../ui";
 import { BigButton } from "./BigButton";
 import { Preamble } from "./Preamble";
 import { StepStage } from "./StepStage";
@@ -17,10 +17,8 @@ const LONG_LABEL = 24;
 
 export function OneStep({ checklist }) {
   const { t } = useTranslation("checklist");
-  const { isLandscape, isNarrow } = useLayout();
   const place = useOneStep(checklist);
   const { step, state, index } = place;
-  const Stage = isLandscape ? Row : Column;
   const total = checklist.routine.steps.length;
   const position = step
     ? t("oneStep.position", { number: index + 1, total, label: step.label })
@@ -38,12 +36,9 @@ export function OneStep({ checklist }) {
   return (
     <ChildBody footer={<BigButton {...mainAction()} />}>
       <Preamble checklist={checklist} />
-      <Stage align="center" justify="center" gap={isNarrow ? "sm" : "xxl"} style={styles.stage}>
-        <StepStage runId={checklist.runId} place={place} />
-        <Column align="center" gap={isNarrow ? "sm" : "lg"} grow={isLandscape} style={styles.words}>
-          <Caption runId={checklist.runId} step={step} following={place.following} />
-        </Column>
-      </Stage>
+      <Scene picture={<StepStage runId={checklist.runId} place={place} />}>
+        <Caption runId={checklist.runId} step={step} following={place.following} />
+      </Scene>
     </ChildBody>
   );
 }
@@ -83,7 +78,5 @@ function Caption({ runId, step, following }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1 },
-  words: { maxWidth: "100%" },
   following: { minHeight: 32 },
 });

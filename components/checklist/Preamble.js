@@ -1,5 +1,6 @@
 import { useSentBack } from "../../hooks/checklist/useSentBack";
-import { WrenSays } from "../child";
+import { useRecord } from "../../hooks/useRecords";
+import { PictureRow, WrenSays } from "../child";
 import { Words } from "../ui";
 import { useBandTitleSize } from "./useBandTitleSize";
 
@@ -15,7 +16,17 @@ export function Preamble({ checklist }) {
           {title}
         </Words>
       )}
-      {sentBack && <WrenSays pose="thinking" {...sentBack} />}
+      {sentBack && (
+        <WrenSays pose="thinking" {...sentBack}>
+          <StepsToRedo checklist={checklist} />
+        </WrenSays>
+      )}
     </>
   );
+}
+
+function StepsToRedo({ checklist }) {
+  const { redoStepIds } = useRecord("runs", checklist.runId);
+  const steps = checklist.routine.steps.filter(({ id }) => redoStepIds.includes(id));
+  return steps.length > 0 && <PictureRow items={steps} most={6} size={40} tone="card" />;
 }

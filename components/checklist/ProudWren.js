@@ -12,8 +12,8 @@ export function ProudWren({ pose }) {
   const { width, height, isLandscape } = useLayout();
   const room = isLandscape
     ? Math.min(width / 2.4, height - 190)
-    : Math.min(width - 32, height - 500);
-  const size = Math.max(160, Math.min(540, room));
+    : Math.min(width - 32, height - 510);
+  const size = Math.max(200, Math.min(540, room));
   const disc = size * 0.64;
   return (
     <View style={[styles.centred, { width: size, height: size }]}>

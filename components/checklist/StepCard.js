@@ -4,9 +4,10 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { Burst, Moving } from "../celebrate";
 import { SayButton, TickMark } from "../child";
-import { ChunkyCard, Column, EmojiTile, Pill, Row, Words } from "../ui";
+import { ChunkyCard, Column, EmojiTile, Row, Words } from "../ui";
 
 const MARK = 44;
 const EDGE = space.md + 2;
@@ -37,11 +38,15 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
   }
 
   const label = (
-    <Column gap="xs" grow={beside} align={centred ? "center" : "flex-start"}>
+    <Column gap="none" grow={beside} align={centred ? "center" : "flex-start"}>
       <Words variant={step.label.length > LONG_LABEL ? longWords : words} center={centred}>
         {step.label}
       </Words>
-      {isRedo && <Pill emoji="👀" tone="accent" label={t("lookAgain")} />}
+      {isRedo && (
+        <Words variant="strong" tone="coin">
+          {t("lookAgain")}
+        </Words>
+      )}
     </Column>
   );
 
@@ -60,7 +65,9 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
       >
         <Row justify={centred ? "center" : "space-between"} style={beside && styles.fill}>
           <Moving move={cheers && "wiggle"}>
-            <EmojiTile emoji={step.icon} size={picture} tone={isDone ? "card" : "neutral"} />
+            <EmojiTile emoji={step.icon} size={picture} tone={isDone ? "card" : "neutral"}>
+              {isRedo && <EmojiTile round emoji="👀" size={picture * 0.5} style={styles.eyes} />}
+            </EmojiTile>
           </Moving>
           {beside && label}
           <View style={centred ? styles.cornerMark : styles.mark}>
@@ -75,7 +82,7 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
           </View>
         </Row>
         {!beside && label}
-        {timer && <View style={styles.timerRoom} />}
+        {timer && <TimerRoom />}
       </ChunkyCard>
       <View style={[styles.controls, centred && styles.tileControls]}>
         <SayButton
@@ -99,6 +106,11 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
   );
 }
 
+function TimerRoom() {
+  const { fontScale } = useLayout();
+  return <View style={{ height: sizes.childTarget * Math.max(1, fontScale / 2) - space.xs }} />;
+}
+
 function variantOf({ isDone, isNext, isRedo }) {
   if (isRedo) return "waiting";
   if (isDone) return "done";
@@ -109,6 +121,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
   tile: { paddingTop: space.xl, paddingBottom: space.xl },
   redo: { borderColor: colors.gold },
+  eyes: { position: "absolute", top: -space.sm, end: -space.sm, backgroundColor: colors.gold },
   ring: {
     width: MARK,
     height: MARK,
@@ -119,7 +132,6 @@ const useStyles = themedStyles((colors) => ({
   nextRing: { borderWidth: 4, borderColor: colors.accent, backgroundColor: colors.accentSoft },
   mark: { marginStart: space.xxxl },
   cornerMark: { position: "absolute", top: -space.sm, end: 0 },
-  timerRoom: { height: sizes.childTarget - space.sm },
   controls: {
     position: "absolute",
     top: EDGE,
@@ -127,7 +139,7 @@ const useStyles = themedStyles((colors) => ({
     end: EDGE,
     bottom: EDGE + sizes.lip,
     justifyContent: "space-between",
-    gap: space.xs,
+    gap: space.sm,
     pointerEvents: "box-none",
   },
   tileControls: { top: space.sm, start: space.sm, end: space.sm },

@@ -18,21 +18,22 @@ const WIDEST_TILE = 440;
 
 export function StepList({ checklist }) {
   const { steps } = checklist.routine;
-  const { shape, ...grid } = arrange(steps.length, useLayout());
+  const layout = useLayout();
+  const { shape, ...grid } = arrange(steps.length, layout);
   const { reveal, scrollProps } = useReveal();
   return (
     <ChildBody scrollProps={scrollProps} footer={<HandIn checklist={checklist} />}>
       <Preamble checklist={checklist} />
       <Grid {...grid}>
         {steps.map((step, turn) => (
-          <Step key={step.id} {...{ checklist, step, turn, shape, reveal }} />
+          <Step key={step.id} width={layout.width} {...{ checklist, step, turn, shape, reveal }} />
         ))}
       </Grid>
     </ChildBody>
   );
 }
 
-function Step({ checklist, step, reveal, ...look }) {
+function Step({ checklist, step, width, reveal, ...look }) {
   const card = useRef(null);
   const state = useSteps(checklist, (stateOf) => stateOf(step));
   const isNext = useSteps(
@@ -47,7 +48,7 @@ function Step({ checklist, step, reveal, ...look }) {
     // Any sooner, and the second half of a double tap would land on another step.
     const pause = setTimeout(() => reveal(card.current), motion.doubleTap);
     return () => clearTimeout(pause);
-  }, [isNext, reveal]);
+  }, [isNext, reveal, width]);
 
   return (
     <StepCard
@@ -68,13 +69,15 @@ function Step({ checklist, step, reveal, ...look }) {
 
 function HandIn({ checklist }) {
   const { steps } = checklist.routine;
-  const isTicked = useSteps(checklist, (stateOf) =>
-    steps.every((step) => stateOf(step) !== "todo"),
-  );
+  const face = useSteps(checklist, (stateOf) => {
+    const states = steps.map(stateOf);
+    if (states.includes("todo")) return "asleep";
+    return states.includes("redo") ? "ready" : "awake";
+  });
   return (
     <>
       <Narrator checklist={checklist} />
-      <BigButton face={isTicked ? "awake" : "asleep"} onPress={checklist.submit} />
+      <BigButton face={face} onPress={checklist.submit} />
     </>
   );
 }

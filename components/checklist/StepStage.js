@@ -71,7 +71,7 @@ function StepDisc({ runId, step, size }) {
     <Disc
       size={size}
       share={step.seconds ? share : 0}
-      track={phase === "ended" ? "gold" : "accentSoft"}
+      track={phase === "ended" ? "chart" : "sunken"}
     >
       <Emoji emoji={step.icon} size={size * 0.58} />
     </Disc>
@@ -92,7 +92,7 @@ function Disc({ size, share = 0, track, children }) {
 // As large as leaves room for the band, the words and the button. Even, so the ring's halves meet.
 function stageSize({ width, height, isLandscape, isShort }) {
   const room = isLandscape
-    ? Math.min(width / 2 - 140, height - (isShort ? 190 : 300))
+    ? Math.min(width / 2 - 160, height - (isShort ? 190 : 300))
     : Math.min(width - 110, height - 420);
   return 2 * Math.round(Math.max(160, Math.min(520, room)) / 2);
 }

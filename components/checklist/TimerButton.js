@@ -57,13 +57,12 @@ const useStyles = themedStyles((colors) => ({
     gap: space.sm,
     maxWidth: "100%",
     minHeight: sizes.childTarget,
-    paddingStart: space.lg,
-    paddingEnd: space.lg,
+    paddingHorizontal: space.lg,
     borderRadius: radius.pill,
-    backgroundColor: colors.accentSoft,
+    backgroundColor: colors.sunken,
   },
   ringed: { paddingStart: 6 },
-  ended: { backgroundColor: colors.coinSoft },
+  ended: { backgroundColor: colors.primarySoft },
   // Digits differ in width, and the button must not twitch each second.
   time: { minWidth: typography.step.fontSize * 2.3 },
 }));

@@ -4,7 +4,8 @@ import { useTheme } from "../../context/ThemeContext";
 
 /**
  * A ring of which `share` is left, clockwise from the top. It is two half rings that turn out of
- * sight, so a running timer only moves views and never draws a path again.
+ * sight, so a running timer only moves views and never draws a path again. Gold, because a red ring
+ * round a picture reads as "forbidden".
  */
 export function TimerRing({ share, size, thickness, track = "sunken", children }) {
   const { colors } = useTheme();
@@ -15,7 +16,7 @@ export function TimerRing({ share, size, thickness, track = "sunken", children }
     width: thickness,
     height: thickness,
     borderRadius: thickness,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.gold,
   };
   const turned = (degrees) => [styles.layer, square, { transform: [{ rotate: `${degrees}deg` }] }];
   const uncrop = { left: -size / 2 };
@@ -27,7 +28,7 @@ export function TimerRing({ share, size, thickness, track = "sunken", children }
         <View style={half}>
           <View style={[turned(Math.min(0, sweep - start - 180)), uncrop]}>
             <View style={half}>
-              <View style={[styles.layer, ring, uncrop, { borderColor: colors.accent }]} />
+              <View style={[styles.layer, ring, uncrop, { borderColor: colors.gold }]} />
             </View>
           </View>
         </View>

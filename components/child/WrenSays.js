@@ -8,7 +8,7 @@ import { Column, Row, Words } from "../ui";
 import { SayButton } from "./SayButton";
 
 /** The wren with a speech bubble, which a child who can't read yet can have read out. */
-export function WrenSays({ message, detail, pose = "standing", ...rest }) {
+export function WrenSays({ message, detail, pose = "standing", children, ...rest }) {
   const styles = useStyles();
   const { isLargeText, isWide } = useLayout();
   const isStacked = isLargeText && !isWide;
@@ -18,6 +18,7 @@ export function WrenSays({ message, detail, pose = "standing", ...rest }) {
     <Column gap="xs" grow style={styles.words}>
       <Words variant="childLabel">{message}</Words>
       {detail ? <Words variant="lead">{detail}</Words> : null}
+      {children}
     </Column>
   );
 

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { space } from "../../design";
+import { useTrophies } from "../../hooks/trophies/useTrophies";
 import { useLayout } from "../../hooks/useLayout";
 import { Balance, ChildFrame, openPicker, SwitchAvatar, TapShield, useChildColumn } from "../child";
+import { StreakCard } from "../trophies";
 import { Column, RoundButton, Row, StreakPill, Words } from "../ui";
 import { PetWren } from "./PetWren";
 
@@ -14,7 +16,7 @@ const ROOM_FOR_WREN = 1000;
 /** The frame of a child's day: a greeting, their coins and their streak. */
 export function DayPage({ name, partOfDay, streak, withWren, children }) {
   const { t } = useTranslation("child");
-  const { width, isWide, isNarrow, isLargeText } = useLayout();
+  const { width, isWide, isNarrow, isShort, isLargeText } = useLayout();
   const { isCramped } = useChildColumn();
   const nameSize = isCramped || isLargeText ? "title" : "display";
 
@@ -87,8 +89,14 @@ export function DayPage({ name, partOfDay, streak, withWren, children }) {
         </Row>
       )}
       {children}
+      {isWide && !isShort && <WeekSoFar />}
     </ChildFrame>
   );
+}
+
+function WeekSoFar() {
+  const { streak, week } = useTrophies();
+  return <StreakCard {...streak} week={week} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
-import { PictureRow } from "../child";
 import { ChunkyCard, CoinPill, Emoji, Icon, Row, Words } from "../ui";
 import { CardHeading } from "./CardHeading";
+import { StepPictures } from "./StepPictures";
 import { useRoutineWords } from "./useRoutineWords";
 
 const LONG_TITLE = 12;
@@ -18,7 +18,7 @@ export function LeadCard({ item, today, onOpen }) {
   const styles = useStyles();
   const { isNarrow, isWide, isShort, isLargeText } = useLayout();
   const { line, spoken } = useRoutineWords(item, today);
-  const { routine, run, status } = item;
+  const { routine, status } = item;
   const isRoomy = isWide && !isShort;
   const isSnug = isLargeText || isNarrow || (!isRoomy && routine.title.length > LONG_TITLE);
   const ink = status === "later" ? "accent" : "onAccent";
@@ -37,12 +37,18 @@ export function LeadCard({ item, today, onOpen }) {
           {line}
         </Words>
       </CardHeading>
-      <PictureRow
-        items={routine.steps}
-        tickedIds={run?.checkedStepIds.filter((id) => !run.redoStepIds.includes(id))}
-        most={isNarrow ? 4 : 5}
-        size={isRoomy ? 72 : 56}
-      />
+      {isRoomy ? (
+        <StepPictures
+          item={item}
+          most={6}
+          size={112}
+          gap="lg"
+          justify="center"
+          style={styles.gallery}
+        />
+      ) : (
+        <StepPictures item={item} most={5} size={isNarrow || isShort ? 44 : 56} />
+      )}
       <Row gap="sm" justify="center" style={[styles.go, status === "later" && styles.early]}>
         {SIGNS[status] && <Emoji emoji={SIGNS[status]} size={32} />}
         <Words variant={isLargeText ? "childLabel" : "step"} tone={ink} center>
@@ -55,6 +61,7 @@ export function LeadCard({ item, today, onOpen }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  gallery: { alignSelf: "center", maxWidth: 400 },
   go: {
     minHeight: sizes.childTarget + sizes.lip,
     paddingHorizontal: space.md,

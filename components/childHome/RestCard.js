@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { formatRelativeDay, formatTime } from "../../utils/format";
 import { Blank, ChunkyCard, Column, Emoji, Row, Words } from "../ui";
 
@@ -11,10 +12,12 @@ const POSES = { allDone: "cheering", dayOff: "holiday", free: "sleeping" };
 export function RestCard({ mood, next, today }) {
   const { t } = useTranslation("child");
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   return (
-    <ChunkyCard padding="md" gap="none">
+    <ChunkyCard padding="md" gap="none" style={styles.card}>
       <Blank
         chunky
+        compact={isNarrow}
         pose={POSES[mood]}
         title={t(`rest.${mood}.title`)}
         message={t(`rest.${mood}.message`)}
@@ -38,6 +41,7 @@ export function RestCard({ mood, next, today }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  card: { flexGrow: 1, maxHeight: 560 },
   next: { padding: space.md, borderRadius: radius.xl, backgroundColor: colors.sunken },
   words: { flexShrink: 1 },
 }));

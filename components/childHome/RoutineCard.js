@@ -3,9 +3,12 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
+import { isHandedIn } from "../../domain/runs";
+import { useLayout } from "../../hooks/useLayout";
 import { TickMark } from "../child";
 import { ChunkyCard, CoinPill, Emoji, EmojiTile, Icon, Meter, Row, Words } from "../ui";
 import { CardHeading } from "./CardHeading";
+import { StepPictures } from "./StepPictures";
 import { useRoutineWords } from "./useRoutineWords";
 
 const BADGE = 48;
@@ -19,6 +22,7 @@ const LOOKS = {
 export function RoutineCard({ item, today, onOpen }) {
   const styles = useStyles();
   const { line, spoken } = useRoutineWords(item, today);
+  const { isWide, isShort } = useLayout();
   const { routine, status } = item;
   const { tone = "muted", variant } = LOOKS[status] ?? {};
   return (
@@ -38,6 +42,9 @@ export function RoutineCard({ item, today, onOpen }) {
           <Meter value={item.doneCount} max={item.stepCount} style={styles.meter} />
         )}
       </CardHeading>
+      {isWide && !isShort && !isHandedIn(item.run) && (
+        <StepPictures item={item} most={5} size={52} />
+      )}
     </ChunkyCard>
   );
 }
@@ -48,7 +55,8 @@ function Badge({ status, coinValue }) {
   if (status === "later") return <CoinPill size="medium" amount={coinValue} />;
   if (status === "approved") return <TickMark size={BADGE} />;
   if (status === "submitted") return <EmojiTile round emoji="⏳" size={BADGE} tone="coin" />;
-  if (status === "sent_back") return <EmojiTile round emoji="👀" size={BADGE} tone="accent" />;
+  if (status === "sent_back")
+    return <EmojiTile round emoji="👀" size={BADGE} style={styles.eyes} />;
   if (status === "ready") return <EmojiTile round emoji="🎉" size={BADGE} tone="soft" />;
   return (
     <View style={styles.go}>
@@ -59,6 +67,7 @@ function Badge({ status, coinValue }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1, justifyContent: "center" },
+  eyes: { backgroundColor: colors.gold },
   meter: { marginTop: space.xs },
   go: {
     alignItems: "center",

@@ -1,23 +1,21 @@
-import { router, useNavigation } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ChildTheme } from "../../context/ThemeContext";
 import { space } from "../../design";
+import { useChildPicker } from "../../hooks/child/useChildPicker";
 import { useLayout } from "../../hooks/useLayout";
-import { useListed } from "../../hooks/useRecords";
 import { Logo } from "../art";
 import { OfflineChip } from "../shell";
 import { Blank, Button, Column, Grid, Page, Row, Words } from "../ui";
 import { ChildTile } from "./ChildTile";
 
-const WIDEST_TILE = 280;
+const WIDEST_TILE = 320;
 
 export function ChildPicker() {
   const { t } = useTranslation("child");
-  const navigation = useNavigation();
-  const children = useListed("children");
+  const { children, pick, leave } = useChildPicker();
   const { fontScale, isLandscape, isShort, isNarrow } = useLayout();
   const columns = columnsFor(children.length, isLandscape);
   const isSnug = isShort || isNarrow;
@@ -49,20 +47,14 @@ export function ChildPicker() {
           >
             {children.map((child) => (
               <ChildTheme key={child.id} color={child.color}>
-                <ChildTile child={child} onPress={() => router.push(`/child/${child.id}`)} />
+                <ChildTile child={child} onPress={() => pick(child)} />
               </ChildTheme>
             ))}
           </Grid>
         )}
       </Column>
       <Row wrap justify="center">
-        <Button
-          pill
-          variant="quiet"
-          icon={Lock}
-          label={t("picker.grownUps")}
-          onPress={() => navigation.popTo("parent")}
-        />
+        <Button pill variant="quiet" icon={Lock} label={t("picker.grownUps")} onPress={leave} />
         <OfflineChip />
       </Row>
     </Page>

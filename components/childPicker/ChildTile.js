@@ -68,7 +68,7 @@ function Countdown({ id }) {
 function sizesFor({ isShort, isNarrow, isWide }) {
   if (isShort || isNarrow) return { avatar: 72, picture: 36, nameFits: 7 };
   return isWide
-    ? { avatar: 136, picture: 52, nameFits: 14 }
+    ? { avatar: 152, picture: 60, nameFits: 14 }
     : { avatar: 104, picture: 40, nameFits: 10 };
 }
 

@@ -9,15 +9,14 @@ import { useLayout } from "../../hooks/useLayout";
 import { sayAloud } from "../../services/speech";
 import { Drawing, Wren } from "../art";
 import { Confetti, Moving } from "../celebrate";
-import { ChildFrame, TapShield } from "../child";
-import { Avatar, ChunkyButton, Column, Row, Words } from "../ui";
+import { ChildFrame, Scene, TapShield } from "../child";
+import { Avatar, ChunkyButton, Words } from "../ui";
 import { Rosette } from "./Rosette";
 
 export function CeremonyStage({ child, threshold, onAccept }) {
   const { t } = useTranslation("trophies");
-  const { isLandscape, isLargeText } = useLayout();
+  const { isLargeText } = useLayout();
   const play = useFeedback();
-  const Stage = isLandscape ? Row : Column;
   const title = t("ceremony.title");
   const praise = t("ceremony.praise", { name: child.name, threshold });
 
@@ -35,30 +34,29 @@ export function CeremonyStage({ child, threshold, onAccept }) {
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onAccept}
     >
-      <ChildFrame
-        key={threshold}
-        tinted
-        header={<Avatar onTint child={child} size={56} />}
-        footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
-        overlay={
-          <>
-            <Confetti />
-            <TapShield />
-          </>
-        }
-      >
-        <Stage align="center" justify="center" gap="xl" style={styles.stage}>
-          <Spotlight threshold={threshold} />
-          <Column align="center" gap="sm" style={styles.words}>
+      <View tabIndex={-1} onAccessibilityEscape={onAccept} style={styles.focusHolder}>
+        <ChildFrame
+          key={threshold}
+          tinted
+          header={<Avatar onTint child={child} size={56} />}
+          footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
+          overlay={
+            <>
+              <Confetti />
+              <TapShield />
+            </>
+          }
+        >
+          <Scene picture={<Spotlight threshold={threshold} />}>
             <Words variant={isLargeText ? "title" : "display"} heading={1} center>
               {title}
             </Words>
             <Words variant="step" tone="accent" center>
               {praise}
             </Words>
-          </Column>
-        </Stage>
-      </ChildFrame>
+          </Scene>
+        </ChildFrame>
+      </View>
     </Modal>
   );
 }
@@ -99,8 +97,7 @@ function raysIn(color) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1 },
-  words: { flexShrink: 1, maxWidth: "100%" },
+  focusHolder: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
   spotlight: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
   rays: { position: "absolute" },
   wren: { position: "absolute", left: 0, bottom: 0 },
