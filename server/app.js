@@ -51,7 +51,8 @@ export function createApp(
   app.use(logRequests(parts.log));
   app.use(securityHeaders(connectOrigins));
   app.use(cors({ origin: corsOrigins, exposedHeaders: "Retry-After", maxAge: 7200 }));
-  app.use(compression());
+  // Compressing the small answer that follows a tick would cost more than it saves.
+  app.use(compression({ threshold: "8kb" }));
 
   app.use(syncRoutes(context, limitRequests));
   app.use(statusRoutes(context));

@@ -6,7 +6,7 @@ describe.each(BOTH_STORES)("key transfers, on %s", (_, options) => {
   const server = serverForTests(options);
   const sealedKey = "c2VhbGVk";
   const offer = (parent, kind, lookup) =>
-    parent.post("/family/key-transfers", { kind, lookup, sealedKey });
+    parent.post("/family/key-transfers", { kind, lookup, sealedKey, keyVersion: 2 });
 
   async function claim(parent, lookup) {
     const { body, code } = await parent.post("/family/key-transfers/claim", { lookup });
@@ -29,8 +29,8 @@ describe.each(BOTH_STORES)("key transfers, on %s", (_, options) => {
 
   test("a recovery code works for years, until a new one replaces it", async () => {
     const family = await newFamily(server);
-    const madeAt = async () => (await family.get("/family/key-transfers/recovery")).body.createdAt;
-    expect(await madeAt()).toBeNull();
+    const recovery = async () => (await family.get("/family/key-transfers/recovery")).body;
+    expect(await recovery()).toEqual({ createdAt: null, keyVersion: null });
     expect((await offer(family, "recovery", "old")).body).toEqual({ expiresAt: null });
 
     server.clock.set("2035-01-01T00:00:00Z");
@@ -43,6 +43,9 @@ describe.each(BOTH_STORES)("key transfers, on %s", (_, options) => {
       "bad_key_code",
       sealedKey,
     ]);
-    expect(await madeAt()).toMatch(/^2035-01-01/);
+    expect(await recovery()).toEqual({
+      createdAt: expect.stringMatching(/^2035-01-01/),
+      keyVersion: 2,
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import { decodeJwt, UnsecuredJWT } from "jose";
+import { HOUR_MS } from "../../domain/days.js";
 import { createSecrets } from "../../server/accounts/secrets.js";
 import { apiClient, newFamily, newParent } from "../../test/apiClient.js";
 import { BOTH_STORES, serverForTests } from "../../test/serverForTests.js";
@@ -64,6 +65,16 @@ describe.each(BOTH_STORES)("sessions, on %s", (_, options) => {
     const third = await refresh(second.body);
     expect(await refresh(first)).toMatchObject({ status: 401, code: "session_ended" });
     expect((await apiClient(server, third.body).get("/account")).body.uid).toBe(first.user.uid);
+  });
+
+  test("an access token that has been in use expires after an hour of real time", async () => {
+    const parent = await newParent(server);
+    server.passMinutes(120);
+    expect((await parent.get("/account")).status).toBe(200);
+
+    jest.useFakeTimers({ now: Date.now() + HOUR_MS, advanceTimers: true });
+    const answer = await parent.get("/account").finally(() => jest.useRealTimers());
+    expect(answer.code).toBe("unauthorized");
   });
 
   test("signing out ends both tokens at once", async () => {

@@ -9,7 +9,7 @@ const BUNDLE = `entry-${"0a".repeat(16)}.js`;
 const webRoot = mkdtempSync(path.join(tmpdir(), "pennywren-web-"));
 writeFileSync(path.join(webRoot, "index.html"), "<title>Pennywren</title>");
 writeFileSync(path.join(webRoot, "sw.js"), "");
-writeFileSync(path.join(webRoot, BUNDLE), "start();".repeat(1000));
+writeFileSync(path.join(webRoot, BUNDLE), "start();".repeat(10_000));
 afterAll(() => rmSync(webRoot, { recursive: true }));
 
 const server = serverForTests({ memory: true, webRoot });

@@ -1,64 +1,74 @@
 import { subHours } from "date-fns/subHours";
 import { TABLES, WHOLE_RECORD_DAYS } from "../../domain/tables.js";
 import { ApiError } from "../apiError.js";
-import { canContinue } from "../family/cursor.js";
+import { camelCase } from "./database.js";
 import { TABLE_SQL } from "./tables/index.js";
+
+// A sync is one statement with a column for each table: one snapshot, and one round trip.
+function tableColumns(conditionFor) {
+  return TABLES.map(
+    (table) => `(
+      SELECT json_agg(record) FROM (${TABLE_SQL[table].select} AND ${conditionFor(table)}) AS record
+    ) AS "${table}"`,
+  ).join();
+}
 
 const KEPT_ON_DEVICE = {
   runs: "(status = 'submitted' OR updated_at >= $2)",
   purchases: "(status = 'pending' OR updated_at >= $2)",
 };
 
-async function readTables(tables, read) {
+const FIRST_LOAD = `
+  SELECT version, ${tableColumns((table) => KEPT_ON_DEVICE[table] ?? "true")}
+  FROM families WHERE id = $1`;
+
+const CHANGES = `
+  SELECT version,
+    ${tableColumns((table) => `(head.table_versions -> '${table}')::integer > $2 AND version > $2`)},
+    (
+      SELECT json_object_agg(table_name, ids) FROM (
+        SELECT table_name, array_agg(DISTINCT id) AS ids FROM tombstones
+        WHERE family_id = $1 AND version > $2 GROUP BY table_name
+      ) AS by_table
+    ) AS tombstones
+  FROM families AS head WHERE id = $1`;
+
+// In JSON, PostgreSQL writes an instant in its own zone. Records compare them as UTC strings.
+const INSTANT_COLUMN = /_at$|^premium_until$/;
+
+function toRecords(rows) {
+  const columns = Object.keys(rows[0]).map((name) => [
+    name,
+    camelCase(name),
+    INSTANT_COLUMN.test(name),
+  ]);
+  return rows.map((row) =>
+    Object.fromEntries(
+      columns.map(([name, field, isInstant]) => [
+        field,
+        isInstant && row[name] ? new Date(row[name]).toISOString() : row[name],
+      ]),
+    ),
+  );
+}
+
+function toPull({ version, tombstones, ...tables }) {
   const changes = {};
-  for (const table of tables) {
-    const records = await read(TABLE_SQL[table].select, table);
-    if (records.length > 0) changes[table] = records;
-  }
-  return changes;
-}
+  for (const table of TABLES) if (tables[table]) changes[table] = toRecords(tables[table]);
 
-function readFirstLoad(query, familyId, now) {
-  const keptSince = subHours(now, WHOLE_RECORD_DAYS * 24);
-  return readTables(TABLES, (select, table) =>
-    table in KEPT_ON_DEVICE
-      ? query(`${select} AND ${KEPT_ON_DEVICE[table]}`, [familyId, keptSince])
-      : query(select, [familyId]),
-  );
-}
-
-async function readDeleted(query, familyId, version, changes) {
-  const groups = await query(
-    `SELECT table_name, array_agg(DISTINCT id) AS ids FROM tombstones
-     WHERE family_id = $1 AND version > $2 GROUP BY table_name`,
-    [familyId, version],
-  );
   const deleted = {};
-  for (const { tableName, ids } of groups) {
-    const savedAgain = new Set(changes[tableName]?.map((record) => record.id));
-    deleted[tableName] = ids.filter((id) => !savedAgain.has(id));
+  for (const [table, ids] of Object.entries(tombstones ?? {})) {
+    const savedAgain = new Set(changes[table]?.map((record) => record.id));
+    deleted[table] = ids.filter((id) => !savedAgain.has(id));
   }
-  return deleted;
+  return { version, changes, deleted };
 }
 
-export function changesSince(db, familyId, position, now) {
-  return db.snapshot(async (query) => {
-    const [head] = await query(
-      "SELECT epoch, version, table_versions FROM families WHERE id = $1",
-      [familyId],
-    );
-    if (!head) throw new ApiError("no_family");
-    if (!canContinue(position, head)) {
-      return { head, changes: await readFirstLoad(query, familyId, now), deleted: {} };
-    }
-
-    const hasChanged = (table) => head.tableVersions[table] > position.version;
-    const changes = await readTables(TABLES.filter(hasChanged), (select) =>
-      query(`${select} AND version > $2`, [familyId, position.version]),
-    );
-    const deleted = hasChanged("tombstones")
-      ? await readDeleted(query, familyId, position.version, changes)
-      : {};
-    return { head, changes, deleted };
-  });
+/** Everything after `version`, or a first load when that is null. */
+export async function changesSince({ query }, familyId, version, now) {
+  const [row] = await (version === null
+    ? query(FIRST_LOAD, [familyId, subHours(now, WHOLE_RECORD_DAYS * 24)])
+    : query(CHANGES, [familyId, version]));
+  if (!row) throw new ApiError("no_family");
+  return toPull(row);
 }

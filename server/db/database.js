@@ -8,24 +8,31 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (day) => day);
 types.setTypeParser(TIMESTAMPTZ, (instant) => parseInstant(instant).toISOString());
 
-const statementNames = new Map();
+const statements = new Map();
 
 // A named statement is parsed and planned once for each connection.
-function nameOf(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+function statementFor(text) {
+  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}`, keys: null });
+  return statements.get(text);
 }
 
-function camelCase(column) {
+export function camelCase(column) {
   return column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 }
 
 function queryOn(client) {
   return async function query(text, values) {
-    const name = values && nameOf(text);
-    const { fields, rows } = await client.query({ name, text, values, rowMode: "array" });
-    const keys = fields.map((field) => camelCase(field.name));
-    return rows.map((row) => Object.fromEntries(keys.map((key, i) => [key, row[i]])));
+    if (!values) return client.query(text);
+
+    const statement = statementFor(text);
+    const { fields, rows } = await client.query({
+      name: statement.name,
+      text,
+      values,
+      rowMode: "array",
+    });
+    statement.keys ??= fields.map((field) => camelCase(field.name));
+    return rows.map((row) => Object.fromEntries(statement.keys.map((key, i) => [key, row[i]])));
   };
 }
 
@@ -47,11 +54,11 @@ export function openDatabase({ url, poolSize, log }) {
   });
   pool.on("error", () => {});
 
-  async function inTransaction(begin, work) {
+  async function transaction(work) {
     const client = await pool.connect();
     let connectionFault;
     try {
-      await client.query(begin);
+      await client.query("BEGIN");
       const result = await work(queryOn(client));
       await client.query("COMMIT");
       return result;
@@ -63,12 +70,7 @@ export function openDatabase({ url, poolSize, log }) {
     }
   }
 
-  return {
-    pool,
-    query: queryOn(pool),
-    transaction: (work) => inTransaction("BEGIN", work),
-    snapshot: (work) => inTransaction("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", work),
-  };
+  return { pool, query: queryOn(pool), transaction };
 }
 
 /** For the `catch` of a first connection: one sentence for whoever is starting the server. */

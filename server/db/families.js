@@ -41,10 +41,11 @@ export function familyQueries({ query }) {
   };
 }
 
-function familyParents({ query, familyId, changed }) {
+function familyParents({ query, familyId, changed, known }) {
   async function move(sql, uid) {
     const moved = await query(sql, [familyId, uid]);
     changed.add("families");
+    known.clear();
     return moved.length > 0;
   }
 
@@ -78,7 +79,7 @@ export function withFamily(db, familyId, work) {
 
     const version = family.version + 1;
     const changed = new Set();
-    const scope = { query, familyId, version, changed };
+    const scope = { query, familyId, version, changed, known: new Map() };
     const result = await work({
       ...familyRecords(scope),
       ...familyMutations(scope),

@@ -3,7 +3,9 @@ import { ApiError } from "../apiError.js";
 // SQLSTATE classes 22 and 23: a value that its column or a constraint will never accept.
 const UNSTORABLE = /^2[23]...$/;
 
-export function familyMutations({ query, familyId }) {
+export function familyMutations({ query, familyId, known }) {
+  let hasSavepoint = false;
+
   return {
     findResults(ids) {
       return query(
@@ -22,15 +24,15 @@ export function familyMutations({ query, familyId }) {
 
     /** Undoes the writes of `work` when it throws, and leaves the transaction usable. */
     async atomically(work) {
-      await query("SAVEPOINT command");
+      await query(hasSavepoint ? "RELEASE command; SAVEPOINT command" : "SAVEPOINT command");
+      hasSavepoint = true;
       try {
         return await work();
       } catch (error) {
         await query("ROLLBACK TO command");
+        known.clear();
         // As a 5xx this would be sent again for ever, and block the commands behind it.
         throw UNSTORABLE.test(error.code) ? new ApiError("invalid_input", {}, error) : error;
-      } finally {
-        await query("RELEASE command");
       }
     },
   };

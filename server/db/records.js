@@ -1,8 +1,11 @@
 import { CHILD_TABLES } from "../../domain/tables.js";
 import { TABLE_SQL } from "./tables/index.js";
 
-/** The `tx` that commands see. Every write takes `version` and names its table in `changed`. */
-export function familyRecords({ query, familyId, version, changed }) {
+/**
+ * The `tx` that commands see. Every write takes `version` and names its table in `changed`. Nobody
+ * else can write to a locked family, so `known` spares a batch from reading a record twice.
+ */
+export function familyRecords({ query, familyId, version, changed, known }) {
   function leaveTombstones(table, condition, id) {
     changed.add("tombstones");
     return query(
@@ -15,8 +18,12 @@ export function familyRecords({ query, familyId, version, changed }) {
 
   return {
     async get(table, id) {
-      const [record] = await query(`${TABLE_SQL[table].select} AND id = $2`, [familyId, id]);
-      return record;
+      const key = `${table} ${id}`;
+      if (!known.has(key)) {
+        const [record] = await query(`${TABLE_SQL[table].select} AND id = $2`, [familyId, id]);
+        known.set(key, record);
+      }
+      return known.get(key);
     },
 
     list(table, childId) {
@@ -30,6 +37,7 @@ export function familyRecords({ query, familyId, version, changed }) {
       const { upsert, values } = TABLE_SQL[table];
       await query(upsert, [familyId, version, ...values(record)]);
       changed.add(table);
+      known.set(`${table} ${record.id}`, record);
     },
 
     async remove(table, id) {
@@ -39,6 +47,7 @@ export function familyRecords({ query, familyId, version, changed }) {
       }
       await leaveTombstones(table, "id = $2", id);
       await query(TABLE_SQL[table].remove, [familyId, id]);
+      known.clear();
     },
 
     async addCoins({ childId, amount, held = 0, kind, sourceId, at }) {
@@ -53,6 +62,7 @@ export function familyRecords({ query, familyId, version, changed }) {
         [familyId, version, childId, amount, held, kind, sourceId, at],
       );
       changed.add("children");
+      known.delete(`children ${childId}`);
     },
   };
 }

@@ -1,19 +1,23 @@
+import { batched } from "./batched.js";
+
 export function sessionQueries({ query }) {
+  async function findParents(sessionIds) {
+    const parents = await query(
+      `SELECT sessions.id AS session_id, uid, family_id, epoch, version
+       FROM sessions JOIN accounts USING (uid) LEFT JOIN families ON families.id = family_id
+       WHERE sessions.id = ANY($1)`,
+      [sessionIds],
+    );
+    return new Map(parents.map((parent) => [parent.sessionId, parent]));
+  }
+
   return {
     async create(id, uid) {
       await query("INSERT INTO sessions (id, uid) VALUES ($1, $2)", [id, uid]);
     },
 
     /** Also gives the family's epoch and version, which is all that an idle poll needs. */
-    async findParent(id) {
-      const [parent] = await query(
-        `SELECT sessions.id AS session_id, uid, family_id, epoch, version
-         FROM sessions JOIN accounts USING (uid) LEFT JOIN families ON families.id = family_id
-         WHERE sessions.id = $1`,
-        [id],
-      );
-      return parent;
-    },
+    findParent: batched(findParents),
 
     /** False when the session has ended, or a newer refresh token has been used. */
     async advance(id, generation) {

@@ -35,7 +35,7 @@ async function migrate(pool, log) {
  * Everything the server remembers, on a migrated database. No SQL is written outside this folder.
  *
  * - `withFamily(familyId, work)` locks a family and hands `work` the `tx` that commands run on.
- * - `changesSince(familyId, position, now)` reads what a device at that position lacks.
+ * - `changesSince(familyId, version, now)` reads what a device at that version lacks.
  * - The rest are small groups of queries, for what is not synced.
  */
 export async function openStore({ url, poolSize, log }) {
@@ -51,7 +51,7 @@ export async function openStore({ url, poolSize, log }) {
     families: familyQueries(db),
     sessions: sessionQueries(db),
     withFamily: (familyId, work) => withFamily(db, familyId, work),
-    changesSince: (familyId, position, now) => changesSince(db, familyId, position, now),
+    changesSince: (familyId, version, now) => changesSince(db, familyId, version, now),
     rateLimiter: (options) =>
       new RateLimiterPostgres({
         ...options,

@@ -1,7 +1,7 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { Router } from "express";
 import { z } from "zod/v3";
-import { base64, parseInput } from "../../domain/schemas/fields.js";
+import { base64, counter, parseInput } from "../../domain/schemas/fields.js";
 import { ApiError } from "../apiError.js";
 
 const DEVICE_CODE_MINUTES = 10;
@@ -9,6 +9,7 @@ const DEVICE_CODE_MINUTES = 10;
 const claimSchema = z.object({ lookup: base64(128) });
 const transferSchema = claimSchema.extend({
   sealedKey: base64(16_384),
+  keyVersion: counter.optional(),
   kind: z.enum(["device", "recovery"]),
 });
 
@@ -23,7 +24,7 @@ export function keyTransferRoutes({ store: { codes }, clock, inFamily }) {
   }
 
   router.post("/family/key-transfers", inFamily, async (req, res) => {
-    const { kind, lookup, sealedKey } = parseInput(transferSchema, req.body);
+    const { kind, lookup, sealedKey, keyVersion } = parseInput(transferSchema, req.body);
     const { familyId } = req.parent;
     const createdAt = clock.now();
     const { key, expiresAt } =
@@ -34,7 +35,7 @@ export function keyTransferRoutes({ store: { codes }, clock, inFamily }) {
       kind,
       key,
       familyId,
-      content: { lookup, sealedKey, createdAt },
+      content: { lookup, sealedKey, keyVersion, createdAt },
       expiresAt,
     });
     res.json({ expiresAt });
@@ -49,7 +50,8 @@ export function keyTransferRoutes({ store: { codes }, clock, inFamily }) {
 
   router.get("/family/key-transfers/recovery", inFamily, async (req, res) => {
     const recovery = await codes.find("recovery", req.parent.familyId);
-    res.json({ createdAt: recovery?.content.createdAt ?? null });
+    const { createdAt = null, keyVersion = null } = recovery?.content ?? {};
+    res.json({ createdAt, keyVersion });
   });
 
   return router;

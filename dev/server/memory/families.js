@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import pLimit from "p-limit";
 import { isKeptOnDevice, TABLES } from "../../../domain/tables.js";
 import { ApiError } from "../../../server/apiError.js";
-import { canContinue } from "../../../server/family/cursor.js";
 import { emptyTables } from "../../../sync/memoryTables.js";
 import { beginFamilyTransaction } from "./transaction.js";
 
@@ -35,22 +34,21 @@ export function memoryFamilies(db) {
     });
   }
 
-  async function changesSince(id, position, now) {
-    const { epoch, version, versions, tables } = findFamily(id);
-    const head = { epoch, version };
-    const isFirstLoad = !canContinue(position, head);
+  async function changesSince(id, since, now) {
+    const { version, versions, tables } = findFamily(id);
+    const isFirstLoad = since === null;
     const [changes, deleted] = [{}, {}];
     for (const table of TABLES) {
       for (const [recordId, changedAt] of versions[table]) {
         const record = tables[table].get(recordId);
         const isWanted = isFirstLoad
           ? record && isKeptOnDevice(table, record, now.toISOString())
-          : changedAt > position.version;
+          : changedAt > since;
         if (isWanted && record) (changes[table] ??= []).push(record);
         else if (isWanted) (deleted[table] ??= []).push(recordId);
       }
     }
-    return { head, changes, deleted };
+    return { version, changes, deleted };
   }
 
   const families = {
