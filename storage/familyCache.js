@@ -1,5 +1,5 @@
 import { monthOf } from "../domain/days.js";
-import { TABLES } from "../domain/tables.js";
+import { CHILD_TABLES, TABLES } from "../domain/tables.js";
 import { erase, readAll, writeAll } from "./scope.js";
 
 const FORMAT = 1;
@@ -38,7 +38,7 @@ export function createFamilyCache({ keyValue, documents }) {
     const recordsOf = (table) =>
       index.shards.filter((shard) => tableOf(shard) === table).flatMap((s) => stored.get(s));
     const changes = Object.fromEntries(TABLES.map((table) => [table, recordsOf(table)]));
-    return { cursor: index.cursor, changes };
+    return { cursor: index.cursor, changes: withoutOrphans(changes) };
   }
 
   function noteChanges(before, after) {
@@ -81,6 +81,14 @@ export function createFamilyCache({ keyValue, documents }) {
   }
 
   return { load, save };
+}
+
+// A restart between two shards can leave records whose child is gone. The next pull mends the rest.
+function withoutOrphans(changes) {
+  const childIds = new Set(changes.children.map((child) => child.id));
+  const hasOwner = ({ childId }) => !childId || childIds.has(childId);
+  const owned = CHILD_TABLES.map((table) => [table, changes[table].filter(hasOwner)]);
+  return { ...changes, ...Object.fromEntries(owned) };
 }
 
 function shardOf(table, record) {
