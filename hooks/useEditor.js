@@ -7,6 +7,7 @@ import { useForm } from "react-hook-form";
 
 import { goBack } from "../services/navigation";
 import { newId } from "../services/random";
+import { useBrowserExitGuard } from "./useBrowserExitGuard";
 import { useCommand } from "./useCommand";
 
 export function useSchemaForm(schema, defaultValues) {
@@ -38,24 +39,27 @@ export function useEditor({ command, schema, record, blank, hasOtherEdits = fals
 /** Asks before a screen with unsaved edits is left, by any button or gesture. */
 export function useGuardedExit(hasEdits) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
+  const [held, setHeld] = useState(null);
   const isLeaving = useRef(false);
 
   usePreventRemove(hasEdits, ({ data }) => {
-    if (isLeaving.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    const go = () => navigation.dispatch(data.action);
+    if (isLeaving.current) go();
+    else setHeld({ go });
   });
+  useBrowserExitGuard(hasEdits, () => setHeld({ go: goBack }));
+
+  /** Leaves without asking, as after a save or a delete. */
+  function leave(go = goBack) {
+    isLeaving.current = true;
+    go();
+  }
 
   return {
-    isAsking: heldAction !== null,
-    stay: () => setHeldAction(null),
-    discard: () => navigation.dispatch(heldAction),
-
-    /** Leaves without asking, as after a save or a delete. */
-    leave(go = goBack) {
-      isLeaving.current = true;
-      go();
-    },
+    isAsking: held !== null,
+    stay: () => setHeld(null),
+    discard: () => leave(held.go),
+    leave,
   };
 }
 

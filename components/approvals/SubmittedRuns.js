@@ -17,13 +17,7 @@ export function SubmittedRuns({ items, actions }) {
       <SectionHeading
         title={t("routines")}
         action={
-          items.length > 1 && (
-            <Button
-              variant="text"
-              label={t("approveAll", { count: items.length })}
-              onPress={approveAll}
-            />
-          )
+          items.length > 1 && <Button variant="text" label={t("approveAll")} onPress={approveAll} />
         }
       />
       <ShowMore as={Grid} minWidth={320} step={8}>

@@ -35,7 +35,7 @@ export function BreakForm({ form }) {
       </FieldFrame>
       <Grid minWidth={150} maxColumns={2} gap="sm">
         <Field {...named("from")} as={DateField} onChange={form.keepEndAfter} />
-        <Field {...named("to")} as={DateField} />
+        <Field {...named("to")} as={DateField} onChange={form.checkEnd} />
       </Grid>
       {routines.length > 1 && (
         <Field {...named("routineId")} as={RoutineChoice} routines={routines} />

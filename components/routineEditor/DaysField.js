@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { sizes } from "../../design";
+import { sizes, space } from "../../design";
 import { weekdaysFrom } from "../../domain/days";
 import { DAY_SETS, daySetOf } from "../../domain/routines";
+import { useLayout } from "../../hooks/useLayout";
 import { useFamily } from "../../hooks/useRecords";
 import { formatWeekday } from "../../utils/format";
 import { toggled } from "../../utils/toggled";
 import { FieldFrame } from "../fields";
-import { Chip, Column, Grid, Segments } from "../ui";
+import { Chip, Column, Grid, Row, Segments } from "../ui";
 
 export function DaysField({ value, onChange, label, error }) {
   const { t } = useTranslation("routines");
@@ -15,7 +16,7 @@ export function DaysField({ value, onChange, label, error }) {
   return (
     <Column gap="sm">
       <FieldFrame label={label} error={error}>
-        <Grid minWidth={sizes.target} maxColumns={7} gap="xs" role="group" aria-label={label}>
+        <Week role="group" aria-label={label}>
           {weekdaysFrom(weekStartsOn).map((day) => (
             <Chip
               key={day}
@@ -26,7 +27,7 @@ export function DaysField({ value, onChange, label, error }) {
               onPress={() => onChange(toggled(value, day).sort())}
             />
           ))}
-        </Grid>
+        </Week>
       </FieldFrame>
       <Segments
         label={t("editor.daySets")}
@@ -38,5 +39,16 @@ export function DaysField({ value, onChange, label, error }) {
         onChange={(name) => onChange(DAY_SETS[name])}
       />
     </Column>
+  );
+}
+
+// Where seven targets do not fit across, four and three look better than six and one.
+function Week(props) {
+  const { width, fontScale } = useLayout();
+  const fitsAcross = width - 2 * space.lg >= 7 * sizes.target * fontScale;
+  return fitsAcross ? (
+    <Row wrap gap="none" justify="space-between" {...props} />
+  ) : (
+    <Grid minWidth={space.xxxl} maxColumns={4} gap="xs" {...props} />
   );
 }

@@ -11,8 +11,7 @@ import { fonts, radius, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { emojiName } from "../../utils/emoji";
 import { formatDuration } from "../../utils/format";
-import { EmojiPicker, FieldFrame } from "../fields";
-import { Input } from "../fields/Input";
+import { EmojiPicker, FieldFrame, Input } from "../fields";
 import { Emoji, Icon, Pill, Touchable } from "../ui";
 
 export const StepRow = memo(function StepRow({

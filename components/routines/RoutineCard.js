@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { useListed } from "../../hooks/useRecords";
 import { formatList } from "../../utils/format";
-import { ListGroup, Pill, RoundButton, Toggle } from "../ui";
+import { Avatar, ListGroup, Pill, RoundButton, Row, Toggle } from "../ui";
 import { RoutineRow } from "./RoutineRow";
+
+const MOST_FACES = 3;
 
 export function RoutineCard({ routine, isReadOnly, actions }) {
   const { t } = useTranslation("routines");
-  const names = useListed("children")
-    .filter(({ id }) => routine.childIds.includes(id))
-    .map(({ name }) => name);
-  const who = formatList(names) || t("nobody");
+  const children = useListed("children").filter(({ id }) => routine.childIds.includes(id));
+  const who = formatList(children.map(({ name }) => name)) || t("nobody");
 
   return (
     <ListGroup role="group" aria-label={routine.title}>
@@ -30,10 +30,21 @@ export function RoutineCard({ routine, isReadOnly, actions }) {
         }
       />
       <Toggle
+        leading={children.length > 0 && <Faces of={children} />}
         label={t(routine.active ? "onFor" : "offFor", { who })}
         value={routine.active}
         onChange={(active) => actions.setActive(routine, active)}
       />
     </ListGroup>
+  );
+}
+
+function Faces({ of }) {
+  return (
+    <Row gap="xs">
+      {of.slice(0, MOST_FACES).map((child) => (
+        <Avatar key={child.id} child={child} size={30} />
+      ))}
+    </Row>
   );
 }

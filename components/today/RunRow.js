@@ -1,8 +1,13 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { space } from "../../design";
+import { isHandedIn, stepsLeft } from "../../domain/runs";
 import { useRunActions } from "../../hooks/approvals/useRunActions";
 import { useRunWords } from "../../hooks/today/useRunWords";
+import { useLayout } from "../../hooks/useLayout";
+import { StepStrip } from "../routines";
 import { Button, ListRow } from "../ui";
 import { RunStatus } from "./RunStatus";
 
@@ -11,17 +16,27 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
   const { id, routine, run, status } = item;
   const { title, icon } = routine;
   const { when, state } = useRunWords(item);
+  const { isWide, isShort } = useLayout();
   return (
-    <ListRow
-      emoji={icon}
-      title={title}
-      subtitle={when}
-      label={t("run.spoken", { title, when, state })}
-      onPress={() => onOpen(id)}
-      {...(status === "submitted"
-        ? { action: <ApproveButton run={run} title={title} name={name} /> }
-        : { trailing: <RunStatus item={item} label={state} /> })}
-    />
+    <>
+      <ListRow
+        emoji={icon}
+        title={title}
+        subtitle={when}
+        label={t("run.spoken", { title, when, state })}
+        onPress={() => onOpen(id)}
+        {...(status === "submitted"
+          ? { action: <ApproveButton run={run} title={title} name={name} /> }
+          : { trailing: <RunStatus item={item} label={state} /> })}
+      />
+      {isWide && !isShort && (
+        <StepStrip
+          steps={routine.steps}
+          left={isHandedIn(run) ? [] : stepsLeft(routine, run)}
+          style={styles.underTitle}
+        />
+      )}
+    </>
   );
 });
 
@@ -36,3 +51,7 @@ function ApproveButton({ run, title, name }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  underTitle: { paddingStart: space.huge, paddingBottom: space.lg },
+});

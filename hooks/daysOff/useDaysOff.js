@@ -24,7 +24,7 @@ function useBreakForm(daysOff, today) {
   const { t } = useTranslation("today");
   const send = useCommand();
   const firstDay = day.catch(today).parse(useLocalSearchParams().date);
-  const { control, handleSubmit, setValue } = useSchemaForm(breakFormSchema, {
+  const { control, handleSubmit, setValue, trigger } = useSchemaForm(breakFormSchema, {
     childIds: useAddressedChildIds(),
     from: firstDay,
     to: firstDay,
@@ -58,5 +58,6 @@ function useBreakForm(daysOff, today) {
     })),
     coverAllRoutines: () => set("routineId", null),
     keepEndAfter: (first) => set("to", first > to ? first : to),
+    checkEnd: () => trigger("to"),
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { RecoveryBanner } from "../../../components/keys";
 import { ReminderBanner } from "../../../components/notifications";
 import { TimeZoneBanner } from "../../../components/settings";
 import { HandOverButton } from "../../../components/shell";
@@ -24,6 +25,7 @@ export default function TodayScreen() {
       <Shortcuts />
       <ReminderBanner />
       <TimeZoneBanner />
+      <RecoveryBanner />
       <QuickStart />
       <ChildDays />
     </Page>
