@@ -1,8 +1,10 @@
 import { Refusal } from "../refusal.js";
+import { runIdOf } from "../runs.js";
 import { periodsAfterSave } from "../schedule.js";
 import { idOnly } from "../schemas/fields.js";
 import { routineSchema } from "../schemas/routine.js";
 import { findListed, putWithinPlan, saveCommand } from "./helpers/records.js";
+import { saveRun } from "./helpers/runs.js";
 import { refreshStreak } from "./helpers/streaks.js";
 
 export const routineCommands = {
@@ -29,6 +31,7 @@ async function saveRoutine(tx, { record, before }, context) {
   }
   const routine = revised({ ...record, childIds }, context);
   await putWithinPlan(tx, "routines", { record: routine, before }, context);
+  if (before && routine.steps !== before.steps) await recountTodaysSteps(tx, routine, context);
   await refreshStreaksAfter(tx, before, routine, context);
 }
 
@@ -37,6 +40,15 @@ async function archiveRoutine(tx, { id }, context) {
   const routine = revised({ ...before, active: false, archivedAt: context.issuedAt }, context);
   await tx.put("routines", routine);
   await refreshStreaksAfter(tx, before, routine, context);
+}
+
+// History notes which steps an unfinished run has left. Today's follow an edit; earlier days do not.
+async function recountTodaysSteps(tx, routine, context) {
+  for (const childId of routine.childIds) {
+    const key = { routineId: routine.id, childId, date: context.today };
+    const run = await tx.get("runs", runIdOf(key));
+    if (run?.status === "in_progress") await saveRun(tx, run, routine, context);
+  }
 }
 
 function revised(routine, context) {
