@@ -15,7 +15,7 @@ export function searchTimeZones(query) {
       const names = ` ${plain(`${timeZone} ${country}`)}`;
       return words.every((word) => names.includes(` ${word}`));
     })
-    .sort((a, b) => rank(a) - rank(b));
+    .sort((a, b) => rank(a) - rank(b) || cityOf(a.timeZone).localeCompare(cityOf(b.timeZone)));
 }
 
 export function describeTimeZone(timeZone) {

@@ -3,6 +3,7 @@ import {
   familyWithPassword,
   field,
   loseAnswer,
+  mailedCode,
   nameFamily,
   newEmail,
   parentTabs,
@@ -107,9 +108,7 @@ test("a mailed code resets the password and signs other devices out", async ({
 
   await button(page, "Forgotten your password?").click();
   await button(page, "E-mail me a code").click();
-  const mail = () => server.standIns.mailer.sent.find(({ to }) => to === family.email);
-  await expect.poll(mail).toBeDefined();
-  const code = mail().text.match(/\w{4}-\w{4}/)[0];
+  const code = await mailedCode(server, family.email);
 
   const reset = (typed) =>
     submit(
@@ -156,4 +155,17 @@ test("a co-parent is invited, joins from Welcome, is removed, and rejoins from S
   await expect(text(guest, "That code is wrong, used or expired")).toBeVisible();
   await submit(guest, { "Invite code": await invite() }, "Join");
   await expect(button(guest, /^Open Ava's page/)).toBeVisible();
+});
+
+test("an account that has a family is told that its invite code went unused", async ({
+  server,
+  openDevice,
+}) => {
+  const { email } = await familyWithPassword(server);
+  const page = await openDevice(null, "/join");
+  await submit(page, { "Invite code": "CCCC-CCCC" }, "Join");
+  await button(page, "Sign in instead").click();
+  await signIn(page, email);
+  await expect(page.getByTestId("toast")).toContainText("the code wasn't used");
+  await expect(parentTabs(page)).toBeVisible();
 });

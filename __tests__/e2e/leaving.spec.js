@@ -2,10 +2,12 @@ import { newCoParent } from "../../test/apiClient.js";
 import {
   familyWithPassword,
   field,
+  nameFamily,
   parentTabs,
   signIn,
   storedText,
   submit,
+  withoutFamily,
 } from "../../test/browser/account.js";
 import { button, cutApi, heading, restoreApi, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
@@ -60,6 +62,20 @@ test("the owner's deletion clears their other device and a co-parent's", async (
   for (const page of [phone, tablet, coParent]) {
     expect(await storedText(page)).not.toContain(family.familyId);
   }
+});
+
+test("an account can be deleted half way through Setup", async ({ server, openDevice }) => {
+  const parent = await withoutFamily(server);
+  const page = await openDevice(parent);
+  await nameFamily(page, "The Night Owls");
+  await button(page, "Back").click();
+  await button(page, "Delete account").click();
+  await field(page, "Type DELETE to confirm").fill("DELETE");
+  await button(page, "Delete for good").click();
+
+  await expect(heading(page, "Pennywren")).toBeVisible();
+  expect(await server.store.accounts.find(parent.session.user.uid)).toBeUndefined();
+  expect(await storedText(page)).not.toContain("The Night Owls");
 });
 
 test("routines done offline on two days outlive dead tokens", async ({ server, openDevice }) => {

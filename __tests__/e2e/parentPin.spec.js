@@ -1,6 +1,7 @@
 import {
   familyWithPassword,
   field,
+  mailedCode,
   parentTabs,
   PASSWORD,
   submit,
@@ -25,6 +26,25 @@ test("a forgotten PIN is reset with the password, in place", async ({ server, op
   await enterPin(page);
   await expect(text(page, "That's not it")).toBeVisible();
   await enterPin(page, "1357");
+  await expect(parentTabs(page)).toBeVisible();
+});
+
+test("with the password forgotten too, a mailed code resets both", async ({
+  server,
+  openDevice,
+}) => {
+  const family = await familyWithPassword(server);
+  const page = await openDevice(family, "/parent", LOCKED);
+  await button(page, "Forgotten the PIN?").click();
+  await button(page, "Forgotten your password?").click();
+  await button(page, "E-mail me a code").click();
+  const code = await mailedCode(server, family.email);
+  await submit(
+    page,
+    { "Code from the e-mail": code, "New password": PASSWORD },
+    "Set new password",
+  );
+  await enterPin(page.getByRole("dialog"), "13571357");
   await expect(parentTabs(page)).toBeVisible();
 });
 

@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { EndedNotice, LinkLine } from "../../components/account";
-import { Button, Row } from "../../components/ui";
-import { WelcomePage } from "../../components/welcome";
+import { WaysIn, WelcomePage } from "../../components/welcome";
 import { useServices } from "../../context/ServicesContext";
 import { useServerConfig } from "../../hooks/useServerConfig";
 
@@ -16,16 +15,7 @@ export default function WelcomeScreen() {
   return (
     <WelcomePage>
       <EndedNotice />
-      <Button large label={t("welcome.create")} onPress={() => router.push("/register")} />
-      <Row wrap gap="sm">
-        <Button
-          grow
-          variant="quiet"
-          label={t("signIn.action")}
-          onPress={() => router.push("/sign-in")}
-        />
-        <Button grow variant="quiet" label={t("join.link")} onPress={() => router.push("/join")} />
-      </Row>
+      <WaysIn />
       {WelcomeExtra && <WelcomeExtra />}
       <LinkLine
         message={t("welcome.free")}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSystemBack } from "../../hooks/account/useSystemBack";
 import { goBack } from "../../services/navigation";
 import { AccountPage } from "./AccountPage";
 import { CredentialsForm } from "./CredentialsForm";
@@ -19,6 +20,7 @@ export function InviteCodeStep({ form }) {
 export function JoinAccountStep({ onBack }) {
   const { t } = useTranslation("account");
   const [hasAccount, setHasAccount] = useState(false);
+  useSystemBack(onBack);
   const way = hasAccount ? "signIn" : "register";
   return (
     <AccountPage title={t(`${way}.title`)} message={t("join.ownAccount")} onBack={onBack}>

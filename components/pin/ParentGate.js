@@ -26,6 +26,7 @@ export function ParentGate({ children }) {
         style={isOpen ? styles.open : styles.locked}
         onTouchStart={noteActivity}
         onPointerDown={noteActivity}
+        onWheel={noteActivity}
         onKeyDownCapture={noteActivity}
         onChange={noteActivity}
       >

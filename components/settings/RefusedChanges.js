@@ -1,16 +1,15 @@
-import CircleSlash from "lucide-react-native/icons/circle-slash";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFamilyState } from "../../context/FamilyContext";
+import { space } from "../../design";
 import { namesInChange } from "../../domain/namesInChange";
 import { useMomentFormat } from "../../hooks/settings/useMomentFormat";
 import { describeRefusal } from "../../utils/describeError";
-import { Button, Column, ListGroup, ListRow, SectionHeading } from "../ui";
+import { Button, Column, ListGroup, SectionHeading, Words } from "../ui";
 
 export function RefusedChanges({ refused, onClear }) {
   const { t } = useTranslation("settings", { keyPrefix: "sync" });
-  const formatMoment = useMomentFormat();
-  const tables = useFamilyState((state) => state.tables);
   return (
     <Column gap="sm">
       <SectionHeading
@@ -19,14 +18,25 @@ export function RefusedChanges({ refused, onClear }) {
       />
       <ListGroup>
         {refused.map((change) => (
-          <ListRow
-            key={change.id}
-            icon={CircleSlash}
-            title={describeRefusal(change)}
-            subtitle={[...namesInChange(change, tables), formatMoment(change.issuedAt)].join(" · ")}
-          />
+          <RefusedChange key={change.id} change={change} />
         ))}
       </ListGroup>
     </Column>
   );
 }
+
+function RefusedChange({ change }) {
+  const formatMoment = useMomentFormat();
+  const about = useFamilyState(({ tables }) => namesInChange(change, tables).join(" · "));
+  return (
+    <Column gap="xs" style={styles.change}>
+      {about ? <Words variant="strong">{about}</Words> : null}
+      <Words>{describeRefusal(change)}</Words>
+      <Words variant="note" tone="muted">
+        {formatMoment(change.issuedAt)}
+      </Words>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ change: { paddingVertical: space.md } });

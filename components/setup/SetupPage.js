@@ -3,11 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { space } from "../../design";
 import { SETUP_STEPS } from "../../hooks/account/useFamilySetup";
+import { useSystemBack } from "../../hooks/account/useSystemBack";
 import { AccountPage } from "../account";
 import { Meter, Row, Words } from "../ui";
 
 export function SetupPage({ step, ...page }) {
   const { t } = useTranslation("account");
+  useSystemBack(page.onBack);
   const number = SETUP_STEPS.indexOf(step) + 1;
   const progress = (
     <Row gap="sm">

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { Animated, Easing, Platform, View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, shadows } from "../../design";
+import { palettes, radius, shadows } from "../../design";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
 import { Coin, Logo } from "../art";
 import { EmojiTile, Icon } from "../ui";
@@ -66,7 +66,6 @@ export function WelcomeScene({ size, plays }) {
         <EmojiTile
           key={emoji}
           emoji={emoji}
-          tone="card"
           size={size * 0.19}
           style={[onOrbit(turn, 0.19), styles.tile, { transform: [{ rotate: `${tilt}deg` }] }]}
         >
@@ -116,7 +115,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.gold,
     opacity: 0.18,
   },
-  tile: { boxShadow: shadows.resting },
+  // Pale in the dark too, like the coin they circle.
+  tile: { backgroundColor: palettes.light.card, boxShadow: shadows.resting },
   tick: {
     position: "absolute",
     top: "-12%",

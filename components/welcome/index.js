@@ -1,2 +1,3 @@
 export { ScenePanel } from "./ScenePanel";
+export { WaysIn } from "./WaysIn";
 export { WelcomePage } from "./WelcomePage";

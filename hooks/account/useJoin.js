@@ -1,21 +1,20 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSession, useUser } from "../../context/DeviceContext";
+import { useDevice } from "../../context/DeviceContext";
 import { joinSchema } from "../../domain/schemas/accountForms";
 import { enterFamily } from "../../services/enterFamily";
 import { showToast } from "../../services/toast";
 import { useRequestForm } from "./useRequestForm";
 
-/** Takes the invite code first. Someone with no account yet makes one, and the code then goes. */
+/** Takes the invite code first. Someone who is signed out signs in, and the code then goes. */
 export function useJoin() {
   const { t } = useTranslation("account");
-  const session = useSession();
-  const isSignedIn = Boolean(useUser());
-  const [isCodeHeld, setCodeHeld] = useState(false);
+  const { session, account } = useDevice();
+  const [needsAccount, setNeedsAccount] = useState(false);
 
   async function send(invite) {
-    if (!session.user()) return setCodeHeld(true);
+    if (!session.user()) return setNeedsAccount(true);
     await enterFamily(session, "/family/join", invite);
     showToast({ message: t("join.done") });
   }
@@ -27,10 +26,13 @@ export function useJoin() {
     send,
   });
 
-  const sendHeldCode = useEffectEvent(() => form.submit());
-  useEffect(() => {
-    if (isCodeHeld && isSignedIn) sendHeldCode();
-  }, [isCodeHeld, isSignedIn]);
+  const onAccountChange = useEffectEvent(({ user }) => {
+    if (!needsAccount || !user) return;
+    setNeedsAccount(false);
+    if (user.familyId) showToast({ message: t("join.hasFamily") });
+    else form.submit();
+  });
+  useEffect(() => account.subscribe((state) => onAccountChange(state)), [account]);
 
-  return { form, needsAccount: isCodeHeld && !isSignedIn, editCode: () => setCodeHeld(false) };
+  return { form, needsAccount, editCode: () => setNeedsAccount(false) };
 }

@@ -1,11 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import { useFamilyState } from "../../context/FamilyContext";
+import { usePhotoAlbum } from "../puzzles/usePhotos";
+import { useListed } from "../useRecords";
 import { useRemembered } from "../useRemembered";
 
-/** How many changes only this device has. */
+/** How many changes only this device has. A photo that has yet to go up counts as one. */
 export function useUnsentCount() {
-  return useFamilyState((state) => state.unsent.length);
+  const commands = useFamilyState((state) => state.unsent.length);
+  const { held } = usePhotoAlbum();
+  const photos = useListed("puzzles").filter(({ id, imagePath }) => !imagePath && held[id]);
+  return commands + photos.length;
 }
 
 export function useSyncStatus() {

@@ -1,15 +1,13 @@
-import { hex } from "@scure/base";
 import * as Apple from "expo-apple-authentication";
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 
 import { radius, sizes } from "../../design";
-import { randomBytes } from "../random";
 
 export const appleSignIn = { Button: AppleButton, askForCredential };
 
 // Apple sees only the nonce's hash, so a copied token is useless without the nonce itself.
 async function askForCredential() {
-  const nonce = hex.encode(randomBytes(32));
+  const nonce = randomUUID();
   try {
     const { identityToken, authorizationCode } = await Apple.signInAsync({
       requestedScopes: [Apple.AppleAuthenticationScope.EMAIL],

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { newParent } from "../apiClient.js";
 import { createServerFamily } from "../serverFamily.js";
 import { button, enterPin, heading } from "./actions.js";
@@ -27,7 +29,7 @@ export function parentTabs(page) {
   return page.getByRole("tab", { name: "Settings" });
 }
 
-/** Fills in a form, by label, and presses its button. */
+/** Fills in, by label, the form whose button is `action`, and sends it. */
 export async function submit(page, values, action) {
   await button(page, action).waitFor();
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
@@ -52,6 +54,12 @@ export async function setUpFamily(page) {
   await enterPin(page);
   await field(page, "Name").fill("Ava");
   await button(page, "Finish").click();
+}
+
+export async function mailedCode(server, email) {
+  const mail = () => server.standIns.mailer.sent.find(({ to }) => to === email);
+  await expect.poll(mail).toBeDefined();
+  return mail().text.match(/\w{4}-\w{4}/)[0];
 }
 
 /** The server takes the next call to `path`, but its answer never arrives. */
