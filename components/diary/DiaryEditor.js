@@ -1,6 +1,5 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { PROMPTS } from "../../constants/diary";
 import { typography } from "../../design";
@@ -8,16 +7,20 @@ import { LIMITS } from "../../domain/limits";
 import { useDiary } from "../../hooks/diary/useDiary";
 import { useEntryEditor } from "../../hooks/diary/useEntryEditor";
 import { useToday } from "../../hooks/useClock";
+import { useLayout } from "../../hooks/useLayout";
 import { formatRelativeDay } from "../../utils/format";
-import { Wren } from "../art";
-import { ChildPage } from "../child";
+import { ChildPage, SayButton } from "../child";
 import { Field, TextField } from "../fields";
 import { ChunkyButton, ChunkyCard, Column, Grid, RoundButton, Row, Words } from "../ui";
 import { EntryActions } from "./EntryActions";
 import { MoodPicker } from "./MoodPicker";
 
+const PAGE_SHARE = 0.42;
+const PHONE_PAGE_HEIGHT = 240;
+
 export function DiaryEditor({ content, ...which }) {
   const { t } = useTranslation("diary");
+  const { isLandscape } = useLayout();
   const today = useToday();
   const { prompt } = useDiary();
   const editor = useEntryEditor({ ...which, content: content ?? { prompt } });
@@ -29,7 +32,7 @@ export function DiaryEditor({ content, ...which }) {
       onBack={editor.leave}
       footer={<ChunkyButton icon={Check} label={t("save")} onPress={editor.save} />}
     >
-      <Grid minWidth={340} maxColumns={2} gap="lg">
+      <Grid minWidth={340} maxColumns={isLandscape ? 2 : 1} gap="lg">
         <Column>
           <ChunkyCard padding="md" gap="xs">
             <Words variant="childLabel" heading={2} center>
@@ -51,12 +54,14 @@ export function DiaryEditor({ content, ...which }) {
 // The dice also comes round to no question at all, for a child with something of their own to say.
 function PromptField({ value, onChange }) {
   const { t } = useTranslation("diary");
+  const { isLargeText } = useLayout();
+  const question = t([`prompts.${value}`, "diary.anything"]);
   return (
-    <Row>
-      <Wren pose="thinking" size={56} />
-      <Words variant="childLabel" grow aria-live="polite">
-        {t([`prompts.${value}`, "diary.anything"])}
+    <Row gap="sm" wrap={isLargeText}>
+      <Words variant="childLabel" grow={!isLargeText} aria-live="polite">
+        {question}
       </Words>
+      <SayButton tone="soft" words={question} />
       <RoundButton
         repeatable
         size="child"
@@ -71,6 +76,7 @@ function PromptField({ value, onChange }) {
 
 function DiaryText({ error, ...field }) {
   const { t } = useTranslation("diary");
+  const { isWide, height } = useLayout();
   return (
     <TextField
       {...field}
@@ -81,9 +87,10 @@ function DiaryText({ error, ...field }) {
       placeholder={t("diary.placeholder")}
       error={error && (field.value.trim() ? error : t("diary.blank"))}
       limit={LIMITS.entryText}
-      inputStyle={styles.page}
+      inputStyle={[
+        typography.lead,
+        { minHeight: isWide ? height * PAGE_SHARE : PHONE_PAGE_HEIGHT },
+      ]}
     />
   );
 }
-
-const styles = StyleSheet.create({ page: { ...typography.lead, minHeight: 200 } });

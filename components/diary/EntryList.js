@@ -15,12 +15,12 @@ import { KeyNotice } from "./KeyNotice";
  */
 export function EntryList({ childId, entryPath, intro, empty }) {
   const { t } = useTranslation("diary");
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isLandscape, isLargeText } = useLayout();
   const entries = useEntries(childId);
   const { status, keys } = useKeys();
   const isDiary = childId !== null;
   const isReady = status === "ready";
-  const isSplit = isDiary && isReady && isWide && isLandscape;
+  const isSplit = isDiary && isReady && isWide && isLandscape && !isLargeText;
 
   const list = (
     <FlatList
@@ -44,7 +44,7 @@ export function EntryList({ childId, entryPath, intro, empty }) {
 
   return (
     <Row grow gap="xl" align="stretch">
-      <ScrollView style={styles.half} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} style={styles.half} contentContainerStyle={styles.content}>
         {intro}
       </ScrollView>
       {list}

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { EVERY_MOOD, MOODS } from "../../constants/diary";
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { Emoji, Grid, Touchable, Words } from "../ui";
 
 /** A choice among moods, or plain buttons when it is given no `value` to show. */
 export function MoodPicker({ moods = EVERY_MOOD, value, onChange }) {
   const { t } = useTranslation("diary");
   const styles = useStyles();
+  const { isWide, isShort } = useLayout();
   const isChoice = value !== undefined;
   return (
     <Grid
@@ -27,7 +29,7 @@ export function MoodPicker({ moods = EVERY_MOOD, value, onChange }) {
             onPress={() => onChange(isChosen ? null : mood)}
             style={[styles.mood, isChosen && styles.chosen]}
           >
-            <Emoji emoji={MOODS[mood]} size={46} />
+            <Emoji emoji={MOODS[mood]} size={isWide && !isShort ? 64 : 46} />
             <Words variant="caption" tone={isChosen ? "text" : "muted"} center>
               {t(`moods.${mood}`)}
             </Words>

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { useSecretCheck } from "../../hooks/diary/useSecretCheck";
 import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
+import { BackButton, openPicker } from "../child";
 import { PinCheck } from "../pin";
 import { Avatar, Button, Column, Page, Words } from "../ui";
 import { PicturePad } from "./PicturePad";
@@ -40,7 +40,7 @@ export function SecretScreen({ onPass }) {
   const message = wasWrong ? "secret.wrong" : "secret.ask";
   return (
     <Page
-      onBack={() => router.dismissTo("/who")}
+      leading={<BackButton onPress={openPicker} />}
       actions={
         <Button
           pill

@@ -24,11 +24,17 @@ export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
       title={t(`${step}.title`)}
       onClose={onClose}
       footer={
-        <ChunkyButton
-          large
-          label={t(`${step}.confirm`)}
-          {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: onBuy })}
-        />
+        <Row wrap>
+          {!isBought && (
+            <ChunkyButton large grow tone="card" label={t("notNow")} onPress={onClose} />
+          )}
+          <ChunkyButton
+            large
+            grow
+            label={t(`${step}.confirm`)}
+            {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: onBuy })}
+          />
+        </Row>
       }
     >
       <Hero align="center" justify="center">

@@ -12,7 +12,7 @@ export function RewardGrid({ child, rewards, onBuy, onSaveFor }) {
     return <Blank chunky pose="carrying" title={t("closed.title")} message={t("closed.message")} />;
   }
   return (
-    <Grid minWidth={isWide ? 200 : 136}>
+    <Grid minWidth={isWide ? 175 : 136}>
       {rewards.map((reward) => (
         <RewardCard
           key={reward.id}

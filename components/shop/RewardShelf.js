@@ -27,7 +27,6 @@ export function RewardShelf({ shelf }) {
           <Blank compact pose="carrying" title={t("empty.title")} message={t("empty.message")} />
         </Card>
       )}
-      <Rewards title={t("rewards")} items={on} onOpen={shelf.open} />
       {waitingCount > 0 && (
         <ListGroup>
           <ListRow
@@ -37,6 +36,7 @@ export function RewardShelf({ shelf }) {
           />
         </ListGroup>
       )}
+      <Rewards title={t("rewards")} items={on} onOpen={shelf.open} />
       {starters.length > 0 && (
         <Starters ideas={starters} onAdd={shelf.addIdea} onMore={shelf.add} />
       )}

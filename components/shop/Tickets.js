@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useTickets } from "../../hooks/shop/useTickets";
 import { Emoji, Grid, RoundButton } from "../ui";
-import { ReturningCoins } from "./ReturningCoins";
+import { Refund } from "./Refund";
 import { Ticket } from "./Ticket";
 
 export function Tickets({ childId }) {
@@ -16,19 +16,12 @@ export function Tickets({ childId }) {
       {tickets.map((ticket) => {
         const { id, emoji, title, status, price } = ticket;
         const message = t(`ticket.${status}`, { count: price });
+        const away = { label: t("ticket.putAway", { title }), onPress: () => putAway(ticket) };
         return (
           <Ticket key={id} role="listitem" {...{ emoji, title, status, message }}>
-            {status === "pending" ? (
-              <Emoji emoji="⏳" size={30} />
-            ) : (
-              <RoundButton
-                size="child"
-                icon={Check}
-                label={t("ticket.putAway", { title })}
-                onPress={() => putAway(ticket)}
-              />
-            )}
-            {status === "declined" && <ReturningCoins amount={price} />}
+            {status === "pending" && <Emoji emoji="⏳" size={30} />}
+            {status === "fulfilled" && <RoundButton size="child" icon={Check} {...away} />}
+            {status === "declined" && <Refund amount={price} {...away} />}
           </Ticket>
         );
       })}

@@ -14,5 +14,6 @@ export function useRewardIdeas(matches) {
     .map(({ key, emoji, days }) => {
       return { title: t(`ideas.${key}`), emoji, price: priceOfDays(days, earnings) };
     })
-    .filter((idea) => !stocked.has(idea.title));
+    .filter((idea) => !stocked.has(idea.title))
+    .sort((a, b) => a.price - b.price);
 }

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { motion, shadows, space } from "../../design";
+import { motion, radius, sizes } from "../../design";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
+import { formatSigned } from "../../utils/format";
 import { Coin } from "../art";
-import { CoinPill } from "../ui";
+import { ChunkyCard, Words } from "../ui";
 
 const MOST_COINS = 5;
 
@@ -18,32 +19,28 @@ const RISE = {
   animationTimingFunction: "ease-in",
 };
 
-/** A badge with the refund, from which coins float up towards the balance. */
-export function ReturningCoins({ amount }) {
+/** A button with the coins that came back, from which they float up towards the balance. */
+export function Refund({ amount, ...button }) {
   const length = usePrefersCalm() ? 0 : Math.min(amount, MOST_COINS);
   return (
-    <View aria-hidden style={styles.place}>
+    <ChunkyCard padding="xs" gap="none" style={styles.button} {...button}>
+      <Coin size={24} />
+      <Words variant="childLabel" tone="coin">
+        {formatSigned(amount)}
+      </Words>
       {Array.from({ length }, (_, index) => (
         <Animated.View
           key={index}
           style={[styles.coin, RISE, { animationDelay: (index + 2) * motion.quick }]}
         >
-          <Coin size={26} />
+          <Coin size={24} />
         </Animated.View>
       ))}
-      <CoinPill signed amount={amount} style={styles.badge} />
-    </View>
+    </ChunkyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: "absolute",
-    top: -space.md,
-    end: 0,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
-  coin: { position: "absolute", opacity: 0 },
-  badge: { boxShadow: shadows.resting },
+  button: { alignItems: "center", minWidth: sizes.childTarget, borderRadius: radius.lg },
+  coin: { position: "absolute", opacity: 0, pointerEvents: "none" },
 });

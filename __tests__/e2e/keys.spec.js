@@ -1,0 +1,85 @@
+import { addEntry, giveDemoKey } from "../../dev/demo/diary.js";
+import { button, heading, text } from "../../test/browser/actions.js";
+import { expect, test } from "../../test/browser/fixtures.js";
+
+const LOCKED = "Locked – open on another device";
+const BAD_CODE = "That code is wrong, used or expired.";
+const NOTE = "Зубы done by 7 👩‍👧🎉";
+
+const shownCode = (page) => page.getByTestId("key-code").textContent();
+
+async function enterCode(page, code) {
+  await page.getByLabel("Or type it").fill(code);
+  await page.getByLabel("Or type it").press("Enter");
+}
+
+async function writeNote(page, words) {
+  await button(page, "New note").click();
+  await page.getByRole("textbox", { name: "Note" }).fill(words);
+  await button(page, "Save").click();
+  await expect(button(page, new RegExp(words))).toBeVisible();
+}
+
+test("a second browser is locked until a code is typed, which works once and for ten minutes", async ({
+  server,
+  family,
+  openDevice,
+}) => {
+  const secrets = await giveDemoKey(family);
+  await addEntry(family, null, { text: NOTE });
+  const first = await openDevice({ ...family, secrets }, "/parent/keys");
+  await button(first, "Show a code").click();
+  const expired = await shownCode(first);
+  server.clock.set(new Date(server.clock.now().getTime() + 11 * 60_000));
+
+  const second = await openDevice(family, "/parent/notes");
+  await expect(text(second, LOCKED)).toBeVisible();
+  await expect(button(second, "New note")).toHaveCount(0);
+  await button(second, "Unlock this device").click();
+  await enterCode(second, expired);
+  await expect(second.getByRole("alert")).toHaveText(BAD_CODE);
+
+  await button(first, "Show a new code").click();
+  const code = await shownCode(first);
+  await enterCode(second, code.toLowerCase().replace(/\s/g, "-"));
+  await expect(heading(second, "This device has the key")).toBeVisible();
+  await button(second, "Back").click();
+  await expect(text(second, NOTE)).toBeVisible();
+
+  const third = await openDevice(family, "/parent/keys");
+  await enterCode(third, code);
+  await expect(third.getByRole("alert")).toHaveText(BAD_CODE);
+});
+
+test("the recovery code offered at the first entry opens it even after a new key was started", async ({
+  family,
+  openDevice,
+}) => {
+  const lost = await openDevice(family, "/parent/notes");
+  await expect(heading(lost, "No notes yet")).toBeVisible();
+  await expect(button(lost, "Get a recovery code")).toHaveCount(0);
+  await writeNote(lost, NOTE);
+  await button(lost, "Get a recovery code").click();
+  await button(lost, "Make a recovery code").click();
+  const code = await shownCode(lost);
+  await button(lost, "I've kept it safe").click();
+
+  const next = await openDevice(family, "/parent/notes");
+  await button(next, "Unlock this device").click();
+  await button(next, "Start a new key").click();
+  await button(next, "Yes, start a new key").click();
+  await expect(heading(next, "This device has the key")).toBeVisible();
+  await button(next, "Back").click();
+  await writeNote(next, "A fresh start");
+  await expect(text(next, LOCKED)).toBeVisible();
+  await expect(heading(lost, "This device needs the key")).toBeVisible();
+
+  await button(next, new RegExp(LOCKED)).click();
+  await button(next, "Unlock this device").click();
+  await expect(text(next, "For an old key")).toBeVisible();
+  await enterCode(next, code);
+  await expect(text(next, "The code worked.")).toBeVisible();
+  await next.goto("/parent/notes");
+  await expect(text(next, NOTE)).toBeVisible();
+  await expect(text(next, "A fresh start")).toBeVisible();
+});
