@@ -1,4 +1,5 @@
 import { addEntry, giveDemoKey } from "../../dev/demo/diary.js";
+import { storedText } from "../../test/browser/account.js";
 import {
   button,
   cutApi,
@@ -8,7 +9,6 @@ import {
   restoreApi,
   text,
 } from "../../test/browser/actions.js";
-import { readDeviceStorage } from "../../test/browser/deviceStorage.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 
 const diaryPage = (page) => page.getByRole("textbox", { name: "My page" });
@@ -35,7 +35,7 @@ test("acceptance check 11: a diary entry is stored, sent and kept only as cipher
   await diaryPage(page).fill(words);
   await button(page, "Back").click();
   await expect(button(page, "Keep writing")).toBeVisible();
-  const asDraft = await readDeviceStorage(page);
+  const asDraft = await storedText(page);
 
   await cutApi(page);
   await page.reload();
@@ -44,12 +44,12 @@ test("acceptance check 11: a diary entry is stored, sent and kept only as cipher
   await expect(page.getByRole("radio", { name: "Worried" })).toBeChecked();
   await button(page, "Save").click();
   await expect(button(page, /marmalade/)).toBeVisible();
-  const inOutbox = await readDeviceStorage(page);
+  const inOutbox = await storedText(page);
 
   await restoreApi(page);
-  await expect.poll(() => readDeviceStorage(page)).toContain("cache.entries.2027-01");
+  await expect.poll(() => storedText(page)).toContain("cache.entries.2027-01");
   const [{ ciphertext }] = await family.list("entries");
-  const places = [await server.dump(), requests.join(), inOutbox, await readDeviceStorage(page)];
+  const places = [await server.dump(), requests.join(), inOutbox, await storedText(page)];
   for (const place of places) expect(place).toContain(ciphertext);
   expect(asDraft).toContain("ciphertext");
   for (const place of [...places, asDraft, server.logLines.join(), atob(ciphertext)]) {
@@ -92,12 +92,20 @@ test("three secret pictures are asked for on each visit, and the PIN gets past t
   family,
   openDevice,
 }) => {
-  const ava = await family.addChild({ pictureSecret: ["🚀", "🍕", "🚀"] });
-  const page = await openDevice(family, `/child/${ava.id}/shop`);
+  const ava = await family.addChild();
+  const page = await openDevice(family, `/parent/children/${ava.id}/edit`);
   async function tap(...pictures) {
     for (const picture of pictures) await button(page, picture).click();
   }
 
+  await page.getByRole("switch", { name: "Secret pictures" }).click();
+  await tap("rocket", "pizza", "rocket");
+  await button(page, "Save").click();
+  await expect
+    .poll(() => family.get("children", ava.id))
+    .toMatchObject({ pictureSecret: ["🚀", "🍕", "🚀"] });
+
+  await page.goto(`/child/${ava.id}/shop`);
   await tap("pizza", "rocket", "rocket");
   await expect(text(page, "Not those ones")).toBeVisible();
   await tap("rocket", "pizza", "rocket");

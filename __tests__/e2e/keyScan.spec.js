@@ -35,9 +35,12 @@ test("a child's tablet gets the key by scanning the code on a parent's phone", a
   await expect(text(tablet, "Scanning needs the camera")).toBeVisible();
 
   await tablet.context().grantPermissions(["camera"]);
-  await tablet.reload();
+  await button(tablet, "Type it instead").click();
+  await button(tablet, "Back").click();
+  await button(tablet, "Get a grown-up").click();
+  await enterPin(tablet);
   await button(tablet, "Scan the code").click();
   await expect(heading(tablet, "This device has the key")).toBeVisible();
-  await tablet.goto(`/child/${ava.id}/diary`);
+  await button(tablet, "Back").click();
   await expect(text(tablet, "We saw a heron 🪶")).toBeVisible();
 });

@@ -1,5 +1,9 @@
 import { addEntry, giveDemoKey } from "../../dev/demo/diary.js";
-import { button, heading, text } from "../../test/browser/actions.js";
+import { createDemoFamily } from "../../dev/demo/index.js";
+import { DEMO_LOGIN } from "../../dev/demo/login.js";
+import { newParent } from "../../test/apiClient.js";
+import { newEmail, PASSWORD, setUpFamily, signIn, storedText } from "../../test/browser/account.js";
+import { button, heading, openTab, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 
 const LOCKED = "Locked – open on another device";
@@ -82,4 +86,41 @@ test("the recovery code offered at the first entry opens it even after a new key
   await next.goto("/parent/notes");
   await expect(text(next, NOTE)).toBeVisible();
   await expect(text(next, "A fresh start")).toBeVisible();
+});
+
+test("the key made at Family Setup leaves at sign-out and comes back at sign-in", async ({
+  server,
+  openDevice,
+}) => {
+  const email = newEmail();
+  const { accessToken, refreshToken, user } = await newParent(server, {
+    email,
+    password: PASSWORD,
+  });
+  const page = await openDevice({ session: { accessToken, refreshToken, user } });
+  await setUpFamily(page);
+  await button(page, "Notes").click();
+  await writeNote(page, NOTE);
+  await expect.poll(() => storedText(page)).not.toContain(".outbox.");
+  expect(await storedText(page)).toContain("familyKeys");
+
+  await button(page, "Back").click();
+  await openTab(page, "Settings");
+  await button(page, "Sign out").click();
+  await button(page.getByRole("dialog"), "Sign out").click();
+  await expect.poll(() => storedText(page)).not.toContain("familyKeys");
+  await button(page, "Sign in").click();
+  await signIn(page, email);
+  await button(page, "Notes").click();
+  await expect(text(page, NOTE)).toBeVisible();
+});
+
+test("the demo button opens the demo family's notes", async ({ server, openDevice }) => {
+  if (!(await server.store.accounts.findByEmail(DEMO_LOGIN.email))) {
+    await createDemoFamily(server, DEMO_LOGIN);
+  }
+  const page = await openDevice(null);
+  await button(page, /Try the demo family/).click();
+  await button(page, "Notes").click();
+  await expect(text(page, "Laying clothes out")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import KeyRound from "lucide-react-native/icons/key-round";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,6 +19,7 @@ export function SecretField({ value, onChange }) {
     <>
       <ListGroup>
         <Toggle
+          icon={KeyRound}
           label={t("secret.label")}
           hint={t("secret.hint")}
           value={Boolean(value)}

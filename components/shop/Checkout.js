@@ -14,8 +14,8 @@ import { Ticket } from "./Ticket";
 export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
   const { t } = useTranslation("shop");
   const styles = useStyles();
-  const { isShort } = useLayout();
-  const size = isShort ? 72 : 136;
+  const { isShort, isLargeText } = useLayout();
+  const size = isShort || isLargeText ? 72 : 136;
   const Hero = isShort ? Row : Column;
   const step = isBought ? "bought" : "ask";
 

@@ -27,7 +27,7 @@ export const RewardCard = memo(function RewardCard({ reward, toGo, isGoal, onBuy
           {title}
         </Words>
       </View>
-      <Row gap="sm" justify="center" style={styles.price}>
+      <Row wrap gap="sm" justify="center" style={styles.price}>
         <CoinPill amount={price} size="medium" tone="plain" />
         {toGo > 0 && (
           <View style={styles.progress}>
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   picture: { alignSelf: "center", marginTop: space.xs },
   title: { flexGrow: 1, justifyContent: "center" },
   price: { minHeight: 28 },
-  progress: { flex: 1, gap: 2, paddingTop: 2 },
+  progress: { flexGrow: 1, flexBasis: "40%", gap: 2, paddingTop: 2 },
   heart: {
     position: "absolute",
     top: -space.xs,
