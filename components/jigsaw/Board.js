@@ -1,20 +1,13 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
-import Svg from "react-native-svg";
 
 import { themedStyles, useTheme } from "../../context/ThemeContext";
 import { radius, shadows } from "../../design";
+import { Moving } from "../celebrate";
 import { Photo } from "../photo";
-import { Cardboard } from "./Cardboard";
+import { Ghost, PlacedPieces } from "./Assembly";
 import { CutLines } from "./CutLines";
 
-const MELT = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDelay: 350,
-  animationDuration: 1200,
-  animationFillMode: "both",
-};
+const MELT = { move: "fadeIn", delay: 450, slower: 5 };
 
 export function Board({ game, board: { frame, rim }, label, children }) {
   const styles = useStyles();
@@ -25,13 +18,13 @@ export function Board({ game, board: { frame, rim }, label, children }) {
   return (
     <View style={[styles.frame, frame, { padding: rim, borderRadius: radius.sm + rim }]}>
       <View testID="board" style={styles.felt}>
-        {guide === "picture" && <Photo uri={uri} style={styles.ghost} />}
+        {guide === "picture" && <Ghost uri={uri} />}
         {guide !== "none" && <CutLines cut={cut} size={size} color={`${colors.outline}99`} />}
-        {placed.length > 0 && <PlacedPieces cut={cut} uri={uri} placed={placed} size={size} />}
+        <PlacedPieces cut={cut} uri={uri} placed={placed} />
         {isWhole && (
-          <Animated.View style={[StyleSheet.absoluteFill, isJustFinished && MELT]}>
+          <Moving {...(isJustFinished && MELT)} style={StyleSheet.absoluteFill}>
             <Photo uri={uri} label={label} />
-          </Animated.View>
+          </Moving>
         )}
         {children}
       </View>
@@ -39,24 +32,7 @@ export function Board({ game, board: { frame, rim }, label, children }) {
   );
 }
 
-// Cut from the photo as one shape, so no hairline of board shows between neighbours.
-const PlacedPieces = memo(function PlacedPieces({ cut, uri, placed, size }) {
-  const path = placed.map((index) => cut.pieces[index].path).join("");
-  return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox={`0 0 ${cut.size} ${cut.size}`}
-      style={StyleSheet.absoluteFill}
-    >
-      <Cardboard path={path} cut={cut} uri={uri} />
-    </Svg>
-  );
-});
-
 const useStyles = themedStyles((colors) => ({
   frame: { position: "absolute", backgroundColor: colors.card, boxShadow: shadows.resting },
   felt: { flex: 1, backgroundColor: colors.sunken },
-  ghost: { position: "absolute", opacity: 0.24 },
 }));

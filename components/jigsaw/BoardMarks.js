@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
@@ -8,6 +8,7 @@ import { useTheme } from "../../context/ThemeContext";
 import { radius } from "../../design";
 import { cardboard } from "../../design/jigsaw";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
+import { Burst } from "../celebrate";
 import { Touchable } from "../ui";
 import { pieceBox, PieceCanvas } from "./PieceArt";
 
@@ -29,15 +30,25 @@ export function HintMark(where) {
   return <Mark {...where} animation={animation} fill={`${colors.gold}99`} stroke={colors.accent} />;
 }
 
-export function SnapMark(where) {
+export function SnapMark({ piece, cell }) {
   const { colors } = useTheme();
-  return <Mark {...where} animation={FLASH} fill={cardboard.paper} stroke={colors.gold} />;
+  return (
+    <>
+      <Mark {...{ piece, cell }} animation={FLASH} fill={cardboard.paper} stroke={colors.gold} />
+      <View style={[styles.mark, boxOnBoard(piece, cell)]}>
+        <Burst turn={piece.index} size={cell * 1.8} />
+      </View>
+    </>
+  );
+}
+
+function boxOnBoard({ row, column }, cell) {
+  return pieceBox(cell, (column + 0.5) * cell, (row + 0.5) * cell);
 }
 
 function Mark({ piece, cell, animation, testID, ...paint }) {
-  const box = pieceBox(cell, (piece.column + 0.5) * cell, (piece.row + 0.5) * cell);
   return (
-    <Animated.View testID={testID} style={[styles.mark, box, animation]}>
+    <Animated.View testID={testID} style={[styles.mark, boxOnBoard(piece, cell), animation]}>
       <PieceCanvas piece={piece}>
         <Path
           d={piece.path}

@@ -6,6 +6,7 @@ import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatDay } from "../../utils/format";
 import { Wren } from "../art";
+import { Moving } from "../celebrate";
 import { ChunkyButton, Column, Words } from "../ui";
 
 const WORDS_HEIGHT = 190;
@@ -19,7 +20,11 @@ export function Finish({ finishedOn, height, onReplay }) {
 
   return (
     <ScrollView contentContainerStyle={styles.finish}>
-      {wrenSize >= WREN.smallest && <Wren pose="cheering" size={wrenSize} />}
+      {wrenSize >= WREN.smallest && (
+        <Moving move="hop" times={3}>
+          <Wren pose="cheering" size={wrenSize} />
+        </Moving>
+      )}
       <Column gap="none">
         <Words variant="title" heading={2} center>
           {t("finish.title")}

@@ -33,7 +33,7 @@ export function Jigsaw({ puzzle, ...rest }) {
 
 function Round({ puzzle, childId, round, title, onBack, onReplay }) {
   const styles = useStyles();
-  const { isWide, isLandscape, isShort } = useLayout();
+  const { isWide, isLandscape, isShort, isLargeText } = useLayout();
   const game = useJigsaw({ puzzle, childId, round });
   const table = useJigsawTable(game);
   const isRoomy = isWide && !isShort;
@@ -50,7 +50,7 @@ function Round({ puzzle, childId, round, title, onBack, onReplay }) {
             <Words
               variant={isRoomy ? "title" : "step"}
               heading={1}
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 1 : 2}
               style={styles.title}
             >
               {title}

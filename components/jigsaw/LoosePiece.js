@@ -4,10 +4,12 @@ import { Platform, Pressable, StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
+import { themedStyles } from "../../context/ThemeContext";
 import { radius } from "../../design";
 import { cardboard } from "../../design/jigsaw";
 import { usePieceGesture } from "../../hooks/puzzles/usePieceGesture";
 import { usePieceMotion } from "../../hooks/puzzles/usePieceMotion";
+import { Moving } from "../celebrate";
 import { PieceArt, pieceBox } from "./PieceArt";
 
 /** A slot in the tray, which takes the touches, and the piece, which goes where the finger does. */
@@ -26,6 +28,7 @@ export const LoosePiece = memo(function LoosePiece({
   onPlace,
 }) {
   const { t } = useTranslation("puzzles");
+  const styles = useStyles();
   const { board, tray } = layout;
   const { moves, ...animated } = usePieceMotion({ piece, position, layout, scroll, onPlace });
   const { gesture, wasJustDragged } = usePieceGesture({ moves, tray, scroll, scrollLimit });
@@ -41,7 +44,7 @@ export const LoosePiece = memo(function LoosePiece({
             {...{ [CHOSEN_STATE]: Boolean(glow) }}
             onPress={() => wasJustDragged() || onChoose(piece.index)}
             onFocus={() => onFocus(position)}
-            style={styles.target}
+            style={[styles.target, glow && styles.chosen]}
           />
         </Animated.View>
       </GestureDetector>
@@ -50,7 +53,9 @@ export const LoosePiece = memo(function LoosePiece({
         style={[styles.piece, pieceBox(board.cell), animated.pieceStyle]}
       >
         <Animated.View style={[castShadow(board.cell), animated.shadowStyle]} />
-        <PieceArt piece={piece} cut={cut} uri={uri} glow={glow} />
+        <Moving move={glow && "wiggle"} style={StyleSheet.absoluteFill}>
+          <PieceArt piece={piece} cut={cut} uri={uri} glow={glow} />
+        </Moving>
       </Animated.View>
     </>
   );
@@ -66,10 +71,11 @@ function slotBox({ width, height }) {
 function castShadow(cell) {
   const [drop, blur, spread] = [0.14, 0.26, 0.38].map((share) => Math.round(share * cell));
   const boxShadow = `0 ${drop}px ${blur}px ${spread}px ${cardboard.cast}`;
-  return { position: "absolute", inset: "43%", zIndex: -1, boxShadow };
+  return { position: "absolute", inset: "43%", boxShadow };
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { flex: 1, borderRadius: radius.xl, ...Platform.select({ web: { cursor: "grab" } }) },
+  chosen: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.card },
   piece: { pointerEvents: "none", ...Platform.select({ web: { willChange: "transform" } }) },
-});
+}));

@@ -14,7 +14,7 @@ import { LoosePiece } from "./LoosePiece";
 export function Table({ game, table, title, children }) {
   const { t } = useTranslation("puzzles");
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const chosenMoves = useRef(null);
   const { cut, loose, chosen, lastPlaced } = game;
   const { board, tray } = table.layout;
@@ -44,7 +44,12 @@ export function Table({ game, table, title, children }) {
       </Board>
       <View
         testID="tray"
-        style={[styles.tray, tray.frame, { borderRadius: radius.sm + board.rim }]}
+        style={[
+          styles.tray,
+          isDark && styles.litTray,
+          tray.frame,
+          { borderRadius: radius.sm + board.rim },
+        ]}
       >
         {children}
       </View>
@@ -56,7 +61,7 @@ export function Table({ game, table, title, children }) {
           position={position}
           cut={cut}
           uri={game.uri}
-          glow={index === chosen?.piece ? colors.accent : null}
+          glow={index === chosen?.piece ? colors.gold : null}
           layout={table.layout}
           scroll={table.scroll}
           scrollLimit={table.scrollLimit}
@@ -71,4 +76,6 @@ export function Table({ game, table, title, children }) {
 
 const useStyles = themedStyles((colors) => ({
   tray: { position: "absolute", backgroundColor: colors.veil },
+  // Dark pieces would be lost on a dark tray.
+  litTray: { backgroundColor: `${colors.text}29` },
 }));

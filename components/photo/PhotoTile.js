@@ -10,11 +10,8 @@ export function PhotoTile({ uri, label, size = "100%", rounding = "xl", style, c
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width: size, borderRadius: radius[rounding] }, style]}>
-      {uri ? (
-        <Photo uri={uri} label={label} style={styles.photo} />
-      ) : (
-        <Emoji emoji="🧩" size={40} />
-      )}
+      {uri && <Photo uri={uri} label={label} style={styles.photo} />}
+      {!uri && !children && <Emoji emoji="🧩" size={40} />}
       {children}
     </View>
   );

@@ -17,6 +17,7 @@ export function PhotoStatus({ puzzle, style }) {
   const trouble = { tone: "danger", icon: CircleAlert, style };
 
   switch (state) {
+    case "unknown":
     case "sent":
       return null;
     case "waiting":

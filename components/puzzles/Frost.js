@@ -6,7 +6,7 @@ import { Photo } from "../photo";
 import { Emoji } from "../ui";
 
 // A browser blurs by points on the screen, a phone by pixels of the photo.
-const BLUR = Platform.select({ web: 16, default: 80 });
+const BLUR = Platform.select({ web: 12, default: 80 });
 
 /** Covers a PhotoTile with its own colours, blurred, and a lock. */
 export function Frost({ uri, isOpening }) {

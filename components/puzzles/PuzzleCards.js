@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { sizes, space } from "../../design";
+import { cutPuzzle } from "../../domain/jigsaw/cut";
 import { useLayout } from "../../hooks/useLayout";
 import { WrenSays } from "../child";
+import { Ghost, PlacedPieces } from "../jigsaw";
 import { PhotoTile } from "../photo";
 import { ChunkyCard, CoinPill, Column, Grid, Meter, Pill, Row, Words } from "../ui";
 import { Frost } from "./Frost";
@@ -33,7 +35,7 @@ export function CardGrid(props) {
 
 function PuzzleCard({ puzzle, onPress }) {
   const { t } = useTranslation("puzzles");
-  const { title, stage, uri, price, coinsLeft, pieces, progress } = puzzle;
+  const { title, stage, price, coinsLeft, pieces, progress } = puzzle;
   const isLocked = stage === "locked";
   const shortfall = isLocked && coinsLeft < 0 && t("moreCoins", { count: -coinsLeft });
   const figures = { placed: progress?.placedPieces.length ?? 0, count: pieces };
@@ -49,7 +51,7 @@ function PuzzleCard({ puzzle, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <PhotoTile uri={isLocked ? null : uri}>{isLocked && <Frost uri={uri} />}</PhotoTile>
+      <Cover puzzle={puzzle} />
       <Column gap="none" align="center" justify="center" style={styles.foot}>
         {isLocked && <CoinPill size="medium" tone="plain" amount={price} />}
         {shortfall && (
@@ -66,6 +68,22 @@ function PuzzleCard({ puzzle, onPress }) {
         )}
       </Column>
     </ChunkyCard>
+  );
+}
+
+function Cover({ puzzle: { id, pieces, stage, uri, progress } }) {
+  if (!uri || stage === "new") return <PhotoTile uri={uri} />;
+  return (
+    <PhotoTile>
+      {stage === "locked" ? (
+        <Frost uri={uri} />
+      ) : (
+        <>
+          <Ghost uri={uri} />
+          <PlacedPieces cut={cutPuzzle(id, pieces)} uri={uri} placed={progress.placedPieces} />
+        </>
+      )}
+    </PhotoTile>
   );
 }
 

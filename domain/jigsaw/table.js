@@ -1,7 +1,7 @@
 import { layTray, SHALLOWEST_TRAY } from "./tray.js";
 
 const GAP = 12;
-const TRAY_SHARE = 0.28;
+const TRAY_SHARE = 0.25;
 const SNAP_REACH = 0.4;
 
 /** Shares a space between the board and a tray of `count` pieces, below it or beside it. */

@@ -7,7 +7,7 @@ const SMALLEST_SLOT = 80;
 const ROOMY_SLOT = 96;
 const SMALLEST_CELL = 56;
 // A piece with a tab on each side is this many cells wide.
-const PIECE_SPAN = 1.52;
+const PIECE_SPAN = 1.62;
 // A pull only this steep, about 20 degrees, is already meant for the board.
 const PULL_SLOPE = 0.36;
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { cutPuzzle } from "../../domain/jigsaw/cut";
@@ -36,9 +36,15 @@ export function useJigsaw({ puzzle, childId, round }) {
     announce(t("finish.title"));
   }, [isJustFinished, play, t]);
 
+  // The click climbs a scale as the picture fills. A ref, so that no piece renders for it.
+  const rise = useRef(0);
+  useEffect(() => {
+    rise.current = placed.length / pieces;
+  }, [placed, pieces]);
+
   const place = useCallback(
     (piece) => {
-      play("snap");
+      play("snap", { rise: rise.current });
       announce(t("play.fits"));
       setLastPlaced(piece);
       setChoice(null);

@@ -32,10 +32,12 @@ export function usePhotoUri(puzzleId) {
 
 /** Where a puzzle's photo has got to, as { state, progress?, error? }. */
 export function usePhotoStatus({ id, imagePath }) {
-  const isHere = Boolean(usePhotoUri(id));
+  const { isLoaded, held } = usePhotoAlbum();
+  const isHere = id in held;
   const upload = useStore(usePhotoQueue().uploads, (uploads) => uploads[id]);
   const isOffline = useFamilyState((state) => state.isOffline);
 
+  if (!isLoaded) return { state: "unknown" };
   if (imagePath) return { state: isHere ? "sent" : "fetching" };
   if (upload?.state === "sent" || upload?.state === "refused") return upload;
   if (!isHere) return { state: "elsewhere" };
