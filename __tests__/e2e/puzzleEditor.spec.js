@@ -1,13 +1,5 @@
 import { addPicturePuzzle } from "../../dev/demo/puzzles.js";
-import {
-  button,
-  cutApi,
-  enterPin,
-  heading,
-  openTab,
-  restoreApi,
-  text,
-} from "../../test/browser/actions.js";
+import { button, cutApi, enterPin, heading, restoreApi, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 import {
   addUnlockedPuzzle,
@@ -200,7 +192,7 @@ test("an unlocked cut is fixed, a third puzzle is read-only without premium, and
   const first = await addUnlockedPuzzle(family, ava, { title: "First" });
   await family.addPuzzle({ title: "Second" });
   const third = await addPicturePuzzle(family, "farm", { title: "Third" });
-  await family.setPremium(null);
+  await family.setPremium("2026-06-01T00:00:00.000Z");
   const page = await openDevice(family, "/parent/shop");
 
   await button(page, /^First.*Unlocked by Ava/).click();

@@ -4,7 +4,6 @@ import { useSession } from "../../context/DeviceContext";
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { newId } from "../../services/random";
 import { photos } from "../../storage/photos";
-import { familyScopeOf } from "../../storage/scope";
 import { createPhotoQueue } from "../../sync/photoQueue";
 
 const queues = new WeakMap();
@@ -15,7 +14,8 @@ export function usePhotoQueue() {
 
 function queueOf(family, { api, user }) {
   if (!queues.has(family)) {
-    const isSignedIn = () => familyScopeOf(user() ?? {}) === family.scope;
+    const isSignedIn = () =>
+      user()?.uid === family.user.uid && user().familyId === family.user.familyId;
     queues.set(family, createPhotoQueue({ family, api, photos, newId, isSignedIn }));
   }
   return queues.get(family);

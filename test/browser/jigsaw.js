@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { addPicturePuzzle, playPuzzle } from "../../dev/demo/puzzles.js";
 import { button } from "./actions.js";
 
@@ -14,9 +16,15 @@ export async function choosePhoto(
   buffer,
   { name = "photo.jpg", mimeType = "image/jpeg" } = {},
 ) {
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, /^Choose (a photo|another)$/).click();
-  await (await chooser).setFiles({ name, mimeType, buffer: await buffer });
+  let chooser;
+  page.once("filechooser", (opened) => (chooser = opened));
+  // A press too soon after the last is taken as half of a double tap.
+  await expect(async () => {
+    await button(page, /^Choose (a photo|another)$/).click();
+    expect(await page.getByTestId("file-input").count()).toBe(1);
+  }).toPass();
+  await expect.poll(() => chooser).toBeDefined();
+  await chooser.setFiles({ name, mimeType, buffer: await buffer });
 }
 
 export function loosePieces(page) {
