@@ -1,4 +1,4 @@
-import { addDays, dayNumberOf, earlier, monthOf, weekdayOf } from "../domain/days";
+import { addDays, dayNumberOf, daysBetween, earlier, weekdayOf } from "../domain/days";
 import { yearOf } from "../domain/stats/spans";
 import { i18n } from "../locales";
 import { formatDay, formatMonth, formatPercent, formatRelativeDay, formatWeekday } from "./format";
@@ -6,6 +6,7 @@ import { formatDay, formatMonth, formatPercent, formatRelativeDay, formatWeekday
 const t = i18n.getFixedT(null, "stats");
 // Within half a year, a date needs no year to be understood.
 const RECENT_DAYS = 183;
+const TWO_YEARS = 730;
 
 /** A dash, never 0%, when there was nothing to count. */
 export function formatRate(percent) {
@@ -43,17 +44,24 @@ export function nameSpan(span, today) {
 }
 
 /** The span before the one shown, to end a sentence: "in December". */
-export function nameBefore({ kind, from }) {
+export function nameBefore({ kind, from }, monthStyle = "long") {
   if (kind === "week") return t("span.weekBefore");
-  return t("span.in", { name: kind === "month" ? formatMonth(from) : yearOf(from) });
+  return t("span.in", { name: kind === "month" ? formatMonth(from, monthStyle) : yearOf(from) });
 }
 
-/** The few characters under a part's bar. */
+/** "4 Jan – 10 Jan: 8 of 9 routines". It leaves out a year that the span's own name gives. */
+export function readPart(part, { span, view }, describe = describeRate) {
+  const name = nameSpan(part, earlier(span.to, view.today));
+  return t("reading", { name, value: part.isLocked ? t("locked.short") : describe(part) });
+}
+
+/** The few characters under a part's bar. Over years, only each January has any. */
 export function labelPart({ kind, from, to }, span) {
   if (span.kind === "week") return formatWeekday(weekdayOf(from), "short");
   if (span.kind === "month") return [...new Set([from, to].map(dayNumberOf))].join("–");
   if (kind !== "month") return formatDay(from);
-  return formatMonth(monthOf(from), span.kind === "year" ? "short" : "shortDated");
+  if (span.kind === "all" && from.endsWith("-01-01")) return yearOf(from);
+  return daysBetween(span.from, span.to) < TWO_YEARS ? formatMonth(from, "short") : null;
 }
 
 export function describeCell({ date, mark, day }, today) {

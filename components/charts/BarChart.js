@@ -7,23 +7,22 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Icon, Touchable, Words } from "../ui";
+import { BarLabels, fitLabels } from "./BarLabels";
 import { Bars, scaleOf } from "./Bars";
 import { Scrubber } from "./Scrubber";
 
 const LINE_HEIGHT = 20;
-const LABEL_WIDTH = 72;
-// How many characters of small text fit across a chart on a phone.
-const PHONE_CHARACTERS = 44;
 
 /**
- * A column is { label, reading, up, down?, upCaption, downCaption?, isLocked? }: `up` rises from the
+ * A column is { label, read, up, down?, upCaption, downCaption?, isLocked? }: `up` rises from the
  * baseline, or is null when there is nothing to count, and `down` hangs under it. Touching a column
- * shows its `reading`; the last with a value starts chosen. Locked columns always come first.
+ * shows what `read()` says; the last with a value starts chosen. Locked columns always come first.
  */
 export function BarChart({ columns, summary, tones, height, max, startAt, onUnlock }) {
   const { t } = useTranslation("stats");
   const styles = useStyles();
-  const { fontScale, isNarrow } = useLayout();
+  const layout = useLayout();
+  const { fontScale } = layout;
   const [touched, setTouched] = useState(null);
   const count = columns.length;
   const chosen = Math.min(
@@ -36,49 +35,12 @@ export function BarChart({ columns, summary, tones, height, max, startAt, onUnlo
       ),
   );
 
-  const room = (PHONE_CHARACTERS * (isNarrow ? 0.8 : 1)) / fontScale;
-  const strideFor = (name) =>
-    Math.ceil(
-      (count * (1 + Math.max(...columns.map((column) => column[name]?.length ?? 0)))) / room,
-    );
-  const labelStride = strideFor("label");
-  const hasCaptions = Math.max(strideFor("upCaption"), strideFor("downCaption")) === 1;
+  const reading = columns[chosen].read();
 
+  const fit = fitLabels(columns, layout);
   const line = LINE_HEIGHT * fontScale;
   const scale = scaleOf(columns, { height, max, margin: line });
   const lockedCount = columns.filter(({ isLocked }) => isLocked).length;
-
-  function words(index, top, text, look) {
-    const width = LABEL_WIDTH * fontScale;
-    const place = {
-      top,
-      width,
-      marginStart: -width / 2,
-      start: `${(100 * (index + 0.5)) / count}%`,
-    };
-    return (
-      <View key={`${index} ${top}`} style={[styles.label, place]}>
-        <Words variant="caption" {...look}>
-          {text}
-        </Words>
-      </View>
-    );
-  }
-
-  function labelsOf({ label, up, down, upCaption, downCaption }, index) {
-    const isCaptioned = hasCaptions || index === chosen;
-    const isLabelled = index % labelStride === Math.floor((labelStride - 1) / 2);
-    return [
-      isCaptioned &&
-        upCaption &&
-        words(index, scale.baseline - scale.lengthOf(up) - line, upCaption),
-      isCaptioned &&
-        down > 0 &&
-        words(index, scale.baseline + scale.lengthOf(down) + space.xs, downCaption),
-      isLabelled &&
-        words(index, scale.bottom + space.xs, label, { tone: index === chosen ? "text" : "muted" }),
-    ].filter(Boolean);
-  }
 
   return (
     <View>
@@ -87,11 +49,11 @@ export function BarChart({ columns, summary, tones, height, max, startAt, onUnlo
         value={chosen}
         onChange={setTouched}
         label={summary}
-        reading={columns[chosen].reading}
+        reading={reading}
         style={{ height: scale.bottom + line + space.xs }}
       >
-        <Bars {...{ columns, scale, tones, chosen }} hasGuides={!hasCaptions && Boolean(max)} />
-        {columns.flatMap(labelsOf)}
+        <Bars {...{ columns, scale, tones, chosen }} hasGuides={!fit.hasCaptions && Boolean(max)} />
+        <BarLabels {...{ columns, scale, chosen, fontScale }} {...fit} />
       </Scrubber>
       {lockedCount > 0 && (
         <Touchable
@@ -106,14 +68,13 @@ export function BarChart({ columns, summary, tones, height, max, startAt, onUnlo
         </Touchable>
       )}
       <Words variant="note" tone="muted" center aria-hidden>
-        {columns[chosen].reading}
+        {reading}
       </Words>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  label: { position: "absolute", alignItems: "center" },
   locked: {
     position: "absolute",
     alignItems: "center",

@@ -4,7 +4,8 @@ import Svg, { Circle } from "react-native-svg";
 
 import { themedStyles, useTheme } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
-import { Icon, Words } from "../ui";
+import { dayNumberOf } from "../../domain/days";
+import { Column, Icon, Words } from "../ui";
 
 const INKS = {
   complete: "onPrimary",
@@ -29,19 +30,32 @@ export function DayMark({ mark, share = 0.65, size, label }) {
         { width: size, height: size },
       ]}
     >
-      {hasRing && <Ring size={size} share={share} />}
+      {hasRing && <Ring size={size} share={share} hasTrack={mark === "some"} />}
       {label && (
         <Words variant={ink === "muted" ? "note" : "label"} tone={ink} style={styles.label}>
           {label}
         </Words>
       )}
       {mark === "off" && <View style={[styles.dash, label && styles.underLabel]} />}
+      {mark === "open" && <View style={[styles.dot, label && styles.underLabel]} />}
       {mark === "locked" && <Icon icon={Lock} size={11} tone="muted" strokeWidth={2.6} />}
     </View>
   );
 }
 
-function Ring({ size, share }) {
+/** A mark with its day's number inside, or above it when large text would not fit. */
+export function DatedMark({ cell: { date, mark, share }, size, isLargeText }) {
+  const number = dayNumberOf(date);
+  if (!isLargeText) return <DayMark {...{ mark, share, size }} label={number} />;
+  return (
+    <Column gap="none" align="center">
+      <Words variant="note">{number}</Words>
+      <DayMark mark={mark} share={share} size={size * 0.7} />
+    </Column>
+  );
+}
+
+function Ring({ size, share, hasTrack }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const strokeWidth = size < SMALL ? 2.5 : 4;
@@ -50,7 +64,7 @@ function Ring({ size, share }) {
   const length = 2 * Math.PI * circle.r;
   return (
     <Svg width={size} height={size} style={styles.ring}>
-      <Circle {...circle} stroke={colors.hairline} />
+      {hasTrack && <Circle {...circle} stroke={colors.hairline} />}
       <Circle
         {...circle}
         stroke={colors.primary}
@@ -72,12 +86,12 @@ const useStyles = themedStyles((colors) => ({
   },
   waitingSmall: { borderWidth: 1.5 },
   missed: { borderColor: colors.outline, borderWidth: 1 },
-  open: { backgroundColor: colors.primarySoft, borderRadius: radius.sm },
-  openSmall: { borderRadius: space.xs },
+  open: { backgroundColor: colors.primarySoft },
   locked: { backgroundColor: colors.sunken, borderRadius: radius.sm },
   lockedSmall: { borderRadius: space.xs },
   ring: { position: "absolute" },
   label: { flexShrink: 0, position: "relative" },
   dash: { width: 9, height: 2, borderRadius: 1, backgroundColor: colors.outline },
-  underLabel: { position: "absolute", bottom: space.xs },
+  dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.primary },
+  underLabel: { position: "absolute", bottom: 6 },
 }));

@@ -28,7 +28,7 @@ const SHAPES = {
 
 /**
  * calendarOf's `weeks` as columns, in one path a mark however many days there are. `months` are
- * { from, label, spoken, onPress }, and each is a button over its own weeks.
+ * { from, label, spoken, disabled, onPress }, and each is a button over its own weeks.
  */
 export function HeatMap({ weeks, months }) {
   const { fontScale } = useLayout();
@@ -54,10 +54,11 @@ export function HeatMap({ weeks, months }) {
         </Svg>
       </View>
       <View style={styles.months}>
-        {months.map(({ from, label, spoken, onPress }, index) => (
+        {months.map(({ from, label, spoken, disabled, onPress }, index) => (
           <Touchable
             key={from}
             label={spoken}
+            disabled={disabled}
             onPress={onPress}
             style={{ flex: (starts[index + 1] ?? weeks.length) - starts[index] }}
           >

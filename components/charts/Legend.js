@@ -19,5 +19,5 @@ export function Legend({ keys }) {
 }
 
 const styles = StyleSheet.create({
-  key: { marginHorizontal: 3 },
+  key: { marginHorizontal: 2 },
 });

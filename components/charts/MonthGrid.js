@@ -3,22 +3,22 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, sizes, space } from "../../design";
-import { dayNumberOf, weekdaysFrom } from "../../domain/days";
+import { weekdaysFrom } from "../../domain/days";
 import { useLayout } from "../../hooks/useLayout";
 import { formatWeekday } from "../../utils/format";
 import { describeCell } from "../../utils/statsWords";
 import { Touchable, Words } from "../ui";
-import { DayMark } from "./DayMark";
+import { DatedMark } from "./DayMark";
 
 /** `weeks` are calendarOf's. The row that holds the day `framed` is picked out. */
 export function MonthGrid({ view, weeks, framed, onPick }) {
   const { t } = useTranslation("stats");
   const styles = useStyles();
-  const size = useLayout().isNarrow ? 35 : 38;
+  const { isNarrow, isLargeText } = useLayout();
 
   function renderCell(cell, place) {
     const mark = cell && (
-      <DayMark mark={cell.mark} share={cell.share} size={size} label={dayNumberOf(cell.date)} />
+      <DatedMark cell={cell} size={isNarrow ? 35 : 38} isLargeText={isLargeText} />
     );
     if (!cell || cell.mark === "blank") {
       return (
@@ -68,5 +68,5 @@ const useStyles = themedStyles((colors) => ({
   week: { flexDirection: "row", borderRadius: radius.md },
   framed: { boxShadow: `0 0 0 2px ${colors.chart}` },
   weekday: { marginBottom: space.xs },
-  cell: { flex: 1, alignItems: "center", justifyContent: "center", height: sizes.target },
+  cell: { flex: 1, alignItems: "center", justifyContent: "center", minHeight: sizes.target },
 }));

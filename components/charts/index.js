@@ -1,5 +1,5 @@
 export { BarChart } from "./BarChart";
-export { DayMark } from "./DayMark";
+export { DatedMark, DayMark } from "./DayMark";
 export { HeatMap, HeatSwatch } from "./HeatMap";
 export { Legend } from "./Legend";
 export { MonthGrid } from "./MonthGrid";

@@ -17,7 +17,7 @@ export const CoinDay = memo(function CoinDay({ entry: { day, lines, balance }, t
         </Words>
         <Row gap="sm">
           <Words variant="strong" tone="muted">
-            {t(day.date < today ? "story.had" : "story.now")}
+            {t(day.date < today ? "story.endedWith" : "story.now")}
           </Words>
           <CoinPill amount={Math.max(0, balance)} size="medium" />
         </Row>

@@ -1,14 +1,16 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
+import { WrenSays } from "../child";
 import { Blank } from "../ui";
 import { CoinDay } from "./CoinDay";
 import { CoinSum } from "./CoinSum";
-import { FeedList } from "./FeedList";
+import { FeedList, useHasAside } from "./FeedList";
 
 /** A child's own history, in pictures. Where the free plan's days end, it simply ends. */
 export function CoinStory({ feed, sum }) {
   const { t } = useTranslation("stats");
+  const hasAside = useHasAside();
   const { today, hasLockedDays } = feed.view;
   const renderItem = useCallback(({ item }) => <CoinDay entry={item} today={today} />, [today]);
 
@@ -17,6 +19,14 @@ export function CoinStory({ feed, sum }) {
       <Blank chunky pose="carrying" title={t("story.empty")} message={t("story.emptyMessage")} />
     );
   }
+  const lead = (
+    <>
+      <CoinSum sum={sum} />
+      {hasAside && (
+        <WrenSays pose="carrying" message={t("story.balance", { count: sum.balance })} />
+      )}
+    </>
+  );
   const ending = (
     <Blank
       compact
@@ -24,7 +34,5 @@ export function CoinStory({ feed, sum }) {
       title={t(hasLockedDays ? "story.older" : "story.began")}
     />
   );
-  return (
-    <FeedList feed={feed} header={<CoinSum sum={sum} />} ending={ending} renderItem={renderItem} />
-  );
+  return <FeedList feed={feed} lead={lead} ending={ending} renderItem={renderItem} />;
 }

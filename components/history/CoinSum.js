@@ -6,7 +6,7 @@ import { useTheme } from "../../context/ThemeContext";
 import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatNumber, formatSigned } from "../../utils/format";
-import { ChunkyCard, Row, Words } from "../ui";
+import { ChunkyCard, EmojiTile, Row, Words } from "../ui";
 
 const TALLEST_PILE = 9;
 const COIN = { width: 44, height: 9 };
@@ -14,7 +14,7 @@ const COIN = { width: 44, height: 9 };
 const WOBBLE = [3, 5, 2, 4, 6, 3, 1, 4, 2];
 
 /** Had, got, spent and now, as four piles of coins that a child can compare without reading. */
-export function CoinSum({ sum: { had, got, spent, balance } }) {
+export function CoinSum({ sum: { had, got, spent, balance, spentOn } }) {
   const { t } = useTranslation("stats");
   const { fontScale } = useLayout();
   const coinsInEach = Math.max(1, Math.max(had, got, spent, balance) / TALLEST_PILE);
@@ -43,6 +43,22 @@ export function CoinSum({ sum: { had, got, spent, balance } }) {
           </View>
         ))}
       </Row>
+      {spentOn.length > 0 && (
+        <Row wrap gap="sm" justify="center">
+          <Words variant="strong" tone="muted">
+            {t("story.spentOn")}
+          </Words>
+          {spentOn.map(({ key, kind, title, emoji }) => (
+            <EmojiTile
+              key={key}
+              round
+              emoji={emoji}
+              size={48}
+              label={kind === "puzzle" ? t("coinChart.puzzles") : title}
+            />
+          ))}
+        </Row>
+      )}
     </ChunkyCard>
   );
 }

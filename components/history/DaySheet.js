@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "../../design";
-import { addDays, dayNumberOf } from "../../domain/days";
+import { addDays } from "../../domain/days";
 import { useDayDetail } from "../../hooks/stats/useDayDetail";
 import { useLayout } from "../../hooks/useLayout";
 import { describeCell } from "../../utils/statsWords";
@@ -37,23 +37,26 @@ function OpenDay({ view, day, onChange }) {
     );
   }
 
+  // In the footer, the arrows stay under the thumb however tall each day is.
+  const footer = (
+    <Row gap="sm" justify="space-between">
+      {arrow(ChevronLeft, "previous", addDays(day.date, -1))}
+      {action && (
+        <Button grow variant="quiet" label={t(`day.${action.name}`)} onPress={action.run} />
+      )}
+      {arrow(ChevronRight, "next", addDays(day.date, 1))}
+    </Row>
+  );
+
   return (
-    <Sheet
-      title={name}
-      onClose={() => onChange(null)}
-      footer={
-        action && <Button variant="quiet" label={t(`day.${action.name}`)} onPress={action.run} />
-      }
-    >
-      <Row gap="sm">
+    <Sheet title={name} onClose={() => onChange(null)} footer={footer}>
+      <Row>
         <View aria-hidden>
-          <DayMark mark={cell.mark} share={cell.share} size={38} label={dayNumberOf(day.date)} />
+          <DayMark mark={cell.mark} share={cell.share} size={28} />
         </View>
         <Words variant="strong" grow>
           {state}
         </Words>
-        {arrow(ChevronLeft, "previous", addDays(day.date, -1))}
-        {arrow(ChevronRight, "next", addDays(day.date, 1))}
       </Row>
       <ListGroup bare>
         {lines.map((line) => (

@@ -1,26 +1,47 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
 
 import { space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
+import { Row } from "../ui";
 
-/** Only the days near the screen are mounted, and older ones are read as they come near. */
-export function FeedList({ feed, header, ending, renderItem }) {
+const ASIDE_WIDTH = 330;
+
+export function useHasAside() {
+  const { isWide, isLargeText } = useLayout();
+  return isWide && !isLargeText;
+}
+
+/**
+ * Days in a list that mounts only those near the screen and reads older ones as they come near.
+ * `lead` sits beside the list where there is room, and else scrolls away above it.
+ */
+export function FeedList({ feed, lead, ending, renderItem, listRef }) {
+  const hasAside = useHasAside();
   return (
-    <FlatList
-      testID="feed"
-      tabIndex={0}
-      data={feed.entries}
-      keyExtractor={dateOf}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListFooterComponent={feed.hasMore ? null : ending}
-      onEndReached={feed.showMore}
-      onEndReachedThreshold={4}
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <Row grow gap="xl" align="stretch">
+      {hasAside && (
+        <ScrollView tabIndex={0} style={styles.aside}>
+          {lead}
+        </ScrollView>
+      )}
+      <FlatList
+        ref={listRef}
+        testID="feed"
+        tabIndex={0}
+        data={feed.entries}
+        keyExtractor={dateOf}
+        renderItem={renderItem}
+        ListHeaderComponent={hasAside ? null : lead}
+        ListFooterComponent={feed.hasMore ? null : ending}
+        onEndReached={feed.showMore}
+        onEndReachedThreshold={4}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </Row>
   );
 }
 
@@ -28,4 +49,8 @@ function dateOf(entry) {
   return entry.day.date;
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: space.xxl } });
+const styles = StyleSheet.create({
+  aside: { flexGrow: 0, flexShrink: 0, width: ASIDE_WIDTH },
+  list: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: space.xxl },
+});

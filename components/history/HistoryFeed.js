@@ -1,68 +1,38 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { space } from "../../design";
-import { useLayout } from "../../hooks/useLayout";
 import { formatDay } from "../../utils/format";
-import { DateField } from "../fields";
-import { Blank, Row, Segments, Words } from "../ui";
+import { Blank, Words } from "../ui";
 import { DaySheet } from "./DaySheet";
 import { FeedList } from "./FeedList";
 import { HistoryDay } from "./HistoryDay";
+import { HistoryFinder } from "./HistoryFinder";
 import { LockedNotice } from "./LockedNotice";
 
 export function HistoryFeed({ feed, search }) {
   const { view } = feed;
+  const listRef = useRef(null);
   const [openDay, setOpenDay] = useState(null);
   const renderItem = useCallback(
     ({ item }) => <HistoryDay entry={item} today={view.today} onOpen={setOpenDay} />,
     [view.today],
   );
 
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view.childId, search.filter, search.month]);
+
   return (
     <>
       <FeedList
-        key={view.childId}
         feed={feed}
-        header={<Search view={view} {...search} />}
+        listRef={listRef}
+        lead={<HistoryFinder view={view} search={search} />}
         ending={<Ending feed={feed} filter={search.filter} />}
         renderItem={renderItem}
       />
       {openDay && <DaySheet view={view} date={openDay} onChange={setOpenDay} />}
     </>
-  );
-}
-
-function Search({ view, filters, filter, setFilter, until, setUntil }) {
-  const { t } = useTranslation("stats");
-  const { fontScale } = useLayout();
-  const options = filters.map((value) => ({ value, label: t(`history.filter.${value}`) }));
-  return (
-    <Row wrap gap="sm" style={styles.search}>
-      <Segments
-        label={t("history.show")}
-        options={options}
-        value={filter}
-        onChange={setFilter}
-        style={styles.stretch}
-      />
-      <Row wrap gap="sm" style={styles.stretch}>
-        <Words variant="label" tone="muted" aria-hidden>
-          {t("history.goTo")}
-        </Words>
-        <DateField
-          hideLabel
-          clearable
-          label={t("history.goTo")}
-          min={view.firstDay}
-          max={view.today}
-          value={until}
-          onChange={setUntil}
-          style={[styles.stretch, { flexBasis: 180 * fontScale }]}
-        />
-      </Row>
-    </Row>
   );
 }
 
@@ -84,8 +54,3 @@ function Ending({ feed: { view, entries }, filter }) {
     </Words>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginBottom: space.md },
-  stretch: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { calendarOf, marksToExplain } from "../../domain/stats/calendar";
+import { calendarOf, marksIn } from "../../domain/stats/calendar";
 import { spanAround } from "../../domain/stats/spans";
 import { nameSpan } from "../../utils/statsWords";
 import { DayMark, Legend, MonthGrid } from "../charts";
@@ -32,9 +32,9 @@ export function CalendarPanel({ stats: { view, span, anchor, moveTo }, onOpenDay
 const Month = memo(function Month({ view, from, to, framed, onOpenDay }) {
   const { t } = useTranslation("stats");
   const weeks = calendarOf(view, { from, to });
-  const keys = marksToExplain(weeks).map((mark) => ({
+  const keys = marksIn(weeks).map((mark) => ({
     label: t(`mark.${mark}`),
-    picture: <DayMark mark={mark} size={15} share={mark === "open" ? 0 : undefined} />,
+    picture: <DayMark mark={mark} size={14} share={mark === "open" ? 0 : undefined} />,
   }));
   const pick = ({ date, mark }) => (mark === "locked" ? unlockHistory() : onOpenDay(date));
   return (

@@ -2,6 +2,7 @@ import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatNumber } from "../../utils/format";
+import { Column } from "../ui";
 import { CoinsPanel } from "./CoinsPanel";
 import { Headline } from "./Headline";
 import { openHistory } from "./links";
@@ -13,7 +14,7 @@ import { YearPanel } from "./YearPanel";
 
 export function ChildReport({ stats, tools, scrollRef }) {
   const { t } = useTranslation("stats");
-  const { child, overview, streak } = stats;
+  const { child, view, span, overview, streak } = stats;
   // What is further down follows a moment later, so the first screenful never waits for it.
   const laterStats = useDeferredValue(stats, null);
 
@@ -29,7 +30,11 @@ export function ChildReport({ stats, tools, scrollRef }) {
       label: t("figure.spent"),
       onPress: () => openHistory(child.id, "out"),
     },
-    { emoji: "🔥", value: formatNumber(streak.current), label: t("figure.streak") },
+    {
+      emoji: "🔥",
+      value: formatNumber(streak.current),
+      label: t(span.to < view.today ? "figure.streakNow" : "figure.streak"),
+    },
   ];
 
   return (
@@ -52,7 +57,7 @@ const Details = memo(function Details({ stats, scrollRef }) {
 
   const { isLocked } = stats.overview.total;
   return (
-    <>
+    <Column>
       {!isLocked && (
         <Pair>
           <RoutinesPanel stats={stats} />
@@ -68,6 +73,6 @@ const Details = memo(function Details({ stats, scrollRef }) {
           {records}
         </Pair>
       )}
-    </>
+    </Column>
   );
 });

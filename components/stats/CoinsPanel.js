@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { spendingOf } from "../../domain/stats/spending";
 import { formatNumber, formatSigned } from "../../utils/format";
-import { labelPart, nameSpan } from "../../utils/statsWords";
+import { labelPart, nameSpan, readPart } from "../../utils/statsWords";
 import { BarChart, Legend } from "../charts";
 import { unlockHistory } from "../history";
 import { Button, Meter, Words } from "../ui";
@@ -19,6 +19,7 @@ export function CoinsPanel({ stats: { view, span, overview } }) {
   const { total, parts } = overview;
   const name = nameSpan(total, view.today);
   const items = spendingOf(view.daysIn(span));
+  const describe = ({ earned, spent }) => t("coinChart.value", { earned, spent });
 
   const columns = parts.map((part) => ({
     label: labelPart(part, span),
@@ -27,10 +28,7 @@ export function CoinsPanel({ stats: { view, span, overview } }) {
     upCaption: part.hasDays ? formatNumber(part.earned) : null,
     downCaption: formatNumber(part.spent),
     isLocked: part.isLocked,
-    reading: t("reading", {
-      name: nameSpan(part, view.today),
-      value: t(part.isLocked ? "locked.short" : "coinChart.value", part),
-    }),
+    read: () => readPart(part, { span, view }, describe),
   }));
   const key = (label, tone) => ({
     label,
@@ -49,7 +47,7 @@ export function CoinsPanel({ stats: { view, span, overview } }) {
       <BarChart
         key={`${span.kind} ${span.from}`}
         columns={columns}
-        summary={t("coinChart.summary", { name, value: t("coinChart.value", total) })}
+        summary={t("coinChart.summary", { name, value: describe(total) })}
         tones={TONES}
         height={112}
         onUnlock={unlockHistory}

@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ENOUGH, observationsOf } from "../../domain/stats/observations";
+import { observationsOf } from "../../domain/stats/observations";
+import { ENOUGH } from "../../domain/stats/patterns";
+import { useNextTrophy } from "../../hooks/stats/useRecordBook";
 import { formatTime, formatWeekday } from "../../utils/format";
 import { nameRange } from "../../utils/statsWords";
 import { ListRow, Meter } from "../ui";
@@ -18,12 +20,15 @@ const PICTURES = {
   waiting: "⏳",
   notHandedIn: "✅",
   weekday: "📅",
+  hardest: "🤝",
+  trophy: "🏆",
 };
 
 export function ObservationsPanel({ stats }) {
   const { t } = useTranslation("stats");
-  const { view, span, child } = stats;
-  const { range, settledDays, observations } = observationsOf(view, span);
+  const { view, span, child, streak } = stats;
+  const nextTrophy = useNextTrophy(child.id, streak);
+  const { range, settledDays, observations } = observationsOf(view, span, nextTrophy);
   const isTooSoon = settledDays < ENOUGH.days;
 
   function row(kind, emoji, words, onPress) {

@@ -5,12 +5,15 @@ import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Card, Row, Words } from "../ui";
 
+const NARROWEST_TITLE = 100;
+
 /** A titled card. `note` says which days it covers, and `action` sits at the end of the title's line. */
 export function Panel({ title, note, action, children, ...rest }) {
+  const flexBasis = NARROWEST_TITLE * useLayout().fontScale;
   return (
-    <Card style={styles.panel} {...rest}>
-      <Row gap="sm">
-        <Row grow wrap gap="none" align="baseline">
+    <Card style={styles.stretch} {...rest}>
+      <Row wrap justify="flex-end">
+        <Row wrap gap="none" align="baseline" style={[styles.stretch, { flexBasis }]}>
           <Words variant="section" heading={2} style={styles.title}>
             {title}
           </Words>
@@ -40,7 +43,7 @@ export function Pair({ minWidth = 270, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1 },
+  stretch: { flexGrow: 1 },
   title: { marginEnd: space.sm },
   half: { flexGrow: 1, flexShrink: 1, gap: space.md },
 });

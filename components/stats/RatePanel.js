@@ -7,7 +7,14 @@ import { StyleSheet } from "react-native";
 import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatDay } from "../../utils/format";
-import { describeRate, formatRate, labelPart, nameBefore, nameSpan } from "../../utils/statsWords";
+import {
+  describeRate,
+  formatRate,
+  labelPart,
+  nameBefore,
+  nameSpan,
+  readPart,
+} from "../../utils/statsWords";
 import { BarChart } from "../charts";
 import { unlockHistory } from "../history";
 import { Column, Icon, Row, Words } from "../ui";
@@ -34,10 +41,7 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
     up: part.percent,
     upCaption: part.hasDays ? formatRate(part.percent) : null,
     isLocked: part.isLocked,
-    reading: t("reading", {
-      name: nameSpan(part, view.today),
-      value: part.isLocked ? t("locked.short") : describeRate(part),
-    }),
+    read: () => readPart(part, { span, view }),
   }));
 
   return (
@@ -58,7 +62,7 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
               ? t("rate.of", { done: total.done, count: total.counted })
               : t("rate.nothingYet")}
           </Words>
-          {before && <Trend total={total} before={before} />}
+          {before && <Trend total={total} before={before} isWide={isWide && !isShort} />}
           {total.waiting > 0 && (
             <Words variant="note" tone="coin">
               {t("rate.waiting", { count: total.waiting })}
@@ -81,14 +85,17 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
   );
 }
 
-function Trend({ total, before }) {
+function Trend({ total, before, isWide }) {
   const { t } = useTranslation("stats");
   const { name, icon, tone } = TRENDS[Math.sign(total.percent - before.percent)];
   return (
     <Row gap="xs">
       <Icon icon={icon} size={15} tone={tone} />
       <Words variant="label" tone={tone}>
-        {t(`rate.${name}`, { percent: formatRate(before.percent), when: nameBefore(before) })}
+        {t(`rate.${name}`, {
+          percent: formatRate(before.percent),
+          when: nameBefore(before, isWide ? "long" : "short"),
+        })}
       </Words>
     </Row>
   );

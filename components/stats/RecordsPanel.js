@@ -71,7 +71,7 @@ export const RecordsPanel = memo(function RecordsPanel({ view, streak, names = C
 
   return (
     <Panel testID="records" title={t("record.title")} note={since}>
-      <Grid minWidth={130} maxColumns={2} gap="lg">
+      <Grid minWidth={118} maxColumns={2} gap="lg">
         {names.map((name) => (
           <Record key={name} label={t(`record.${name}`)} record={records[name]} />
         ))}

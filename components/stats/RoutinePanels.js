@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { formatTime, formatWeekday } from "../../utils/format";
+import { formatNumber, formatTime, formatWeekday } from "../../utils/format";
 import { describeRate, formatRate, nameBefore, nameSpan } from "../../utils/statsWords";
 import { BarChart } from "../charts";
 import { Column, Words } from "../ui";
@@ -16,7 +16,8 @@ export function WeekdayPanel({ stats: { view, overview, weekdays } }) {
     label: formatWeekday(figures.weekday, "short"),
     up: figures.percent,
     upCaption: formatRate(figures.percent),
-    reading: t("reading", { name: formatWeekday(figures.weekday), value: describeRate(figures) }),
+    read: () =>
+      t("reading", { name: formatWeekday(figures.weekday), value: describeRate(figures) }),
   }));
   const percents = weekdays.map(({ percent }) => percent ?? Infinity);
 
@@ -58,7 +59,7 @@ export function StepsPanel({ stats: { view, overview, stepsLeft } }) {
   );
 }
 
-export function FinishPanel({ stats: { view, overview, finish, finishBefore } }) {
+export function FinishPanel({ stats: { view, span, overview, finish, finishBefore } }) {
   const { t } = useTranslation("stats");
 
   function describeChange() {
@@ -76,17 +77,39 @@ export function FinishPanel({ stats: { view, overview, finish, finishBefore } })
         <Column gap="xs">
           <Words variant="display">{formatTime(finish.usual)}</Words>
           {finishBefore && <Words variant="strong">{describeChange()}</Words>}
-          <Words tone="muted">
-            {t("finish.spread", {
-              count: finish.count,
-              early: formatTime(finish.early),
-              late: formatTime(finish.late),
-            })}
-          </Words>
+          <FinishChart key={`${span.kind} ${span.from}`} finish={finish} />
         </Column>
       ) : (
         <Words tone="muted">{t("finish.tooFew")}</Words>
       )}
     </Panel>
+  );
+}
+
+function FinishChart({ finish: { count, usual, bands } }) {
+  const { t } = useTranslation("stats");
+  const ends = { 0: "first", [bands.length - 1]: "last" };
+  const columns = bands.map(({ minute, times }, index) => {
+    const time = formatTime(minute);
+    return {
+      label: time,
+      up: times || null,
+      upCaption: times > 0 ? formatNumber(times) : null,
+      read: () =>
+        t("reading", {
+          name: t(`finish.${ends[index] ?? "around"}`, { time }),
+          value: t("times", { count: times }),
+        }),
+    };
+  });
+  const summary = t("finish.summary", { count, time: formatTime(usual) });
+  return (
+    <BarChart
+      columns={columns}
+      summary={summary}
+      tones={RATE_TONES}
+      height={56}
+      startAt={(bands.length - 1) / 2}
+    />
   );
 }

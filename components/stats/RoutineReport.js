@@ -32,7 +32,7 @@ const Details = memo(function Details({ stats }) {
   const { view, timeline, overview } = stats;
   const streak = useMemo(() => countStreak(timeline), [timeline]);
   const records = <RecordsPanel view={view} streak={streak} names={ROUTINE_RECORDS} />;
-  if (overview.total.isLocked) return records;
+  if (overview.total.isLocked) return <Pair>{records}</Pair>;
 
   return (
     <>

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
-import { addDays, dayNumberOf, eachDay, weekdayOf } from "../../domain/days";
+import { addDays, eachDay, weekdayOf } from "../../domain/days";
 import { cellOf } from "../../domain/stats/calendar";
+import { useLayout } from "../../hooks/useLayout";
 import { formatWeekday } from "../../utils/format";
-import { DayMark } from "../charts";
+import { DatedMark } from "../charts";
 import { Blank, Card, Column, ListGroup, ListRow, Row, Words } from "../ui";
 import { Pair, Panel } from "./Panel";
 
@@ -53,7 +54,7 @@ export function Starting({ stage, stats: { view, child }, tools }) {
 
 function FirstWeek({ view }) {
   const { today } = view;
-  const { mark, share } = cellOf(view.dayAt(today));
+  const { isLargeText } = useLayout();
   return (
     <Row aria-hidden gap="none">
       {eachDay(today, addDays(today, 6)).map((date) => (
@@ -61,11 +62,10 @@ function FirstWeek({ view }) {
           <Words variant="caption" tone="muted">
             {formatWeekday(weekdayOf(date), "narrow")}
           </Words>
-          <DayMark
-            mark={date === today ? mark : "blank"}
-            share={share}
+          <DatedMark
+            cell={date === today ? cellOf(view.dayAt(date)) : { date, mark: "blank" }}
             size={36}
-            label={dayNumberOf(date)}
+            isLargeText={isLargeText}
           />
         </Column>
       ))}

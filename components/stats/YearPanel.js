@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { calendarOf, marksToExplain } from "../../domain/stats/calendar";
+import { calendarOf, marksIn } from "../../domain/stats/calendar";
 import { measure } from "../../domain/stats/overview";
 import { partsOf, spanAround } from "../../domain/stats/spans";
 import { useLayout } from "../../hooks/useLayout";
@@ -24,6 +24,7 @@ export function YearPanel({ stats: { view, anchor, moveTo }, onOpenMonth }) {
       ...month,
       label: formatMonth(month.from, isLargeText ? "narrow" : "short"),
       spoken: t("reading", { name: nameSpan(figures, view.today), value }),
+      disabled: !figures.isLocked && !figures.hasDays,
       onPress: figures.isLocked ? unlockHistory : () => onOpenMonth(month),
     };
   });
@@ -32,7 +33,7 @@ export function YearPanel({ stats: { view, anchor, moveTo }, onOpenMonth }) {
     months: own,
     weeks: calendarOf(view, { from: own[0].from, to: own.at(-1).to }),
   }));
-  const marks = marksToExplain(strips.flatMap(({ weeks }) => weeks));
+  const marks = marksIn(strips.flatMap(({ weeks }) => weeks));
 
   return (
     <Panel

@@ -1,6 +1,8 @@
 import { eachDay, weekdayOf } from "../days.js";
 import { stepsDoneIn } from "./lines.js";
 
+const MARKS = ["complete", "some", "waiting", "open", "missed", "off", "locked"];
+
 // An unfinished day's ring keeps a gap, even when every step was ticked.
 const FULLEST_UNFINISHED = 0.9;
 
@@ -32,8 +34,7 @@ export function cellOf(day) {
   return { date: day.date, mark, share, day };
 }
 
-/** The marks for a key to some weeks: the usual five, and any other that they hold. */
-export function marksToExplain(weeks) {
-  const isUsed = (mark) => weeks.flat().some((cell) => cell?.mark === mark);
-  return ["complete", "some", "waiting", "missed", "off", ...["open", "locked"].filter(isUsed)];
+export function marksIn(weeks) {
+  const used = new Set(weeks.flat().map((cell) => cell?.mark));
+  return MARKS.filter((mark) => used.has(mark));
 }

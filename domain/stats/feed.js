@@ -1,5 +1,6 @@
 import { dayIn, eachMonth, lastDayOf } from "../days.js";
 import { linesOf } from "./lines.js";
+import { spendingOf } from "./spending.js";
 import { netCoins, tally } from "./tally.js";
 
 export const FEED_FILTERS = {
@@ -42,5 +43,5 @@ export function coinSumSince(view, from, balance) {
   const gifts = days.flatMap((day) => day.moves).filter((move) => move.amount > 0);
   const got = gifts.reduce((sum, gift) => sum + gift.amount, figures.earned);
   const change = netCoins(figures);
-  return { had: balance - change, got, spent: got - change, balance };
+  return { had: balance - change, got, spent: got - change, balance, spentOn: spendingOf(days) };
 }

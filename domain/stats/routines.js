@@ -4,6 +4,8 @@ import { stepsDoneIn } from "./lines.js";
 import { completionOf, tally } from "./tally.js";
 
 const FEWEST_FINISHES = 3;
+const BAND_COUNT = 9;
+const BAND_MINUTES = [5, 10, 15, 30, 60];
 
 /** Each routine of some days, deleted or not, with its completion and its `items`. The best first. */
 export function byRoutine(days) {
@@ -28,8 +30,8 @@ export function byWeekday(days, weekStartsOn) {
 }
 
 /**
- * When the child handed runs in, in minutes after midnight: the median as `usual`, and the middle
- * half from `early` to `late`. Null with too few. A run that a parent marked done has no time.
+ * When the child handed runs in, in minutes after midnight: the median as `usual`, and `bands` of
+ * { minute, times } around it. Null with too few. A run that a parent marked done has no time.
  */
 export function finishTimeOf(items) {
   const minutes = items
@@ -39,13 +41,24 @@ export function finishTimeOf(items) {
   const count = minutes.length;
   if (count < FEWEST_FINISHES) return null;
   const middle = (count - 1) / 2;
-  const quarter = Math.floor(count / 4);
-  return {
-    count,
-    usual: Math.round((minutes[Math.floor(middle)] + minutes[Math.ceil(middle)]) / 2),
-    early: minutes[quarter],
-    late: minutes[count - 1 - quarter],
-  };
+  const usual = Math.round((minutes[Math.floor(middle)] + minutes[Math.ceil(middle)]) / 2);
+  return { count, usual, bands: bandsAround(usual, minutes) };
+}
+
+// Bands are as narrow as lets three hold the middle half. The outer two take all that is beyond.
+function bandsAround(usual, minutes) {
+  const quarter = Math.floor(minutes.length / 4);
+  const middleHalf = minutes.at(-1 - quarter) - minutes[quarter];
+  const width = BAND_MINUTES.find((size) => 3 * size >= middleHalf) ?? BAND_MINUTES.at(-1);
+  const first = Math.round(usual / width) - (BAND_COUNT - 1) / 2;
+  const bands = Array.from({ length: BAND_COUNT }, (_, index) => ({
+    minute: (first + index) * width,
+    times: 0,
+  }));
+  for (const minute of minutes) {
+    bands[Math.min(BAND_COUNT - 1, Math.max(0, Math.round(minute / width) - first))].times += 1;
+  }
+  return bands;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
+import { lastDayOf } from "../../domain/days";
 import { useChosenChild } from "./useChosenChild";
 import { useFeed } from "./useFeed";
 
@@ -10,7 +11,7 @@ export function useHistory() {
   const { show } = useLocalSearchParams();
   const choice = useChosenChild();
   const [filter, setFilter] = useState(FILTERS.includes(show) ? show : FILTERS[0]);
-  const [until, setUntil] = useState(null);
-  const feed = useFeed(choice.child?.id, { filter, until: until ?? undefined });
-  return { choice, feed, search: { filters: FILTERS, filter, setFilter, until, setUntil } };
+  const [month, setMonth] = useState(null);
+  const feed = useFeed(choice.child?.id, { filter, until: month ? lastDayOf(month) : undefined });
+  return { choice, feed, search: { filters: FILTERS, filter, setFilter, month, setMonth } };
 }

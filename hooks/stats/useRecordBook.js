@@ -5,12 +5,15 @@ import { useFamily, useRecordsWhere } from "../useRecords";
 
 export function useRecordBook(view, streak) {
   const { timeZone } = useFamily();
-  const isOwn = (record) => record.childId === view.childId;
-  const progress = useRecordsWhere("puzzleProgress", isOwn);
-  const trophies = useRecordsWhere("trophies", isOwn);
+  const progress = useRecordsWhere("puzzleProgress", ({ childId }) => childId === view.childId);
   return {
     ...useMemo(() => recordsOf(view), [view]),
     puzzlesFinished: countPuzzlesFinished(view, progress, timeZone),
-    nextTrophy: nextTrophyOf(streak, trophies),
+    nextTrophy: useNextTrophy(view.childId, streak),
   };
+}
+
+export function useNextTrophy(childId, streak) {
+  const trophies = useRecordsWhere("trophies", (trophy) => trophy.childId === childId);
+  return nextTrophyOf(streak, trophies);
 }

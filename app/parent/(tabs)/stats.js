@@ -7,7 +7,9 @@ import { Page } from "../../../components/ui";
 import { useChildStats } from "../../../hooks/stats/useChildStats";
 import { useLayout } from "../../../hooks/useLayout";
 
-const ROOM_FOR_A_TOOLBAR = 1100;
+// The window that the title, the rail and every control need to share one line.
+const TOOLBAR_WIDTH = 960;
+const CHIP_WIDTH = 50;
 
 export default function StatsScreen() {
   const { t } = useTranslation("stats");
@@ -15,7 +17,7 @@ export default function StatsScreen() {
   const { width, fontScale } = useLayout();
   const scrollRef = useRef(null);
 
-  const hasToolbar = width / fontScale >= ROOM_FOR_A_TOOLBAR;
+  const hasToolbar = width / fontScale >= TOOLBAR_WIDTH + CHIP_WIDTH * choice.everyone.length;
   const tabs = stage === "underWay" && <SpanTabs stats={stats} />;
   const tools = choice.child && <StatsTools childId={choice.child.id} />;
   const actions = choice.child && (

@@ -13,6 +13,7 @@ export default function HistoryScreen() {
 
   return (
     <Page
+      wide
       scroll={false}
       title={t("history.title")}
       onBack={() => goBack("/parent/stats")}
