@@ -15,10 +15,12 @@ const LONG_LABEL = 30;
 
 // `beside` puts the words between the picture and the mark; otherwise they go below, at full width.
 const SHAPES = {
+  tall: { picture: 88, words: "step", beside: true },
   row: { picture: 64, words: "step", beside: true },
   snug: { picture: 56, words: "childLabel", beside: true },
   stacked: { picture: 64, words: "childLabel" },
   tile: { picture: 128, words: "title", longWords: "step", centred: true },
+  poster: { picture: 200, words: "title", longWords: "step", centred: true },
 };
 
 /**
@@ -61,7 +63,11 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
         variant={variantOf({ isDone, isNext, isRedo })}
         padding="md"
         onPress={press}
-        style={[styles.fill, centred && styles.tile, isRedo && styles.redo]}
+        style={[
+          styles.fill,
+          centred && { paddingTop: space.xl, paddingBottom: space.lg },
+          isRedo && styles.redo,
+        ]}
       >
         <Row justify={centred ? "center" : "space-between"} style={beside && styles.fill}>
           <Moving move={cheers && "wiggle"}>
@@ -95,7 +101,7 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
             style={[
               styles.timer,
               centred && styles.centredTimer,
-              shape === "row" && styles.underWords,
+              beside && shape !== "snug" && { marginStart: picture + space.md },
             ]}
           >
             {timer}
@@ -119,7 +125,6 @@ function variantOf({ isDone, isNext, isRedo }) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
-  tile: { paddingTop: space.xl, paddingBottom: space.xl },
   redo: { borderColor: colors.gold },
   eyes: { position: "absolute", top: -space.sm, end: -space.sm, backgroundColor: colors.gold },
   ring: {
@@ -148,5 +153,4 @@ const useStyles = themedStyles((colors) => ({
   cornerSpeaker: { alignSelf: "flex-start" },
   timer: { alignSelf: "flex-start", maxWidth: "100%" },
   centredTimer: { alignSelf: "center" },
-  underWords: { marginStart: SHAPES.row.picture + space.md },
 }));

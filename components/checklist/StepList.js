@@ -1,5 +1,4 @@
 import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
 
 import { motion } from "../../design";
 import { nextStep } from "../../domain/steps";
@@ -9,17 +8,16 @@ import { useSteps } from "../../hooks/checklist/useSteps";
 import { useLayout } from "../../hooks/useLayout";
 import { ChildBody } from "../child";
 import { Grid } from "../ui";
+import { arrangeSteps } from "./arrangeSteps";
 import { BigButton } from "./BigButton";
 import { Preamble } from "./Preamble";
 import { StepCard } from "./StepCard";
 import { TimerButton } from "./TimerButton";
 
-const WIDEST_TILE = 440;
-
 export function StepList({ checklist }) {
   const { steps } = checklist.routine;
   const layout = useLayout();
-  const { shape, ...grid } = arrange(steps.length, layout);
+  const { shape, ...grid } = arrangeSteps(steps.length, layout);
   const { reveal, scrollProps } = useReveal();
   return (
     <ChildBody scrollProps={scrollProps} footer={<HandIn checklist={checklist} />}>
@@ -89,19 +87,3 @@ function Narrator({ checklist }) {
   );
   return null;
 }
-
-function arrange(count, { isWide, isShort, isNarrow, isLandscape, isLargeText, fontScale }) {
-  if (!isWide || isShort) {
-    const rowShape = isNarrow ? "snug" : "row";
-    const shape = isLargeText && !isWide ? "stacked" : rowShape;
-    return { shape, minWidth: 340, maxColumns: Math.min(2, count), gap: "sm" };
-  }
-  const across = (isLandscape ? 3 : 2) + (count > 6 ? 1 : 0);
-  const maxColumns = count === 4 ? 2 : Math.min(count, across);
-  const style = [styles.tiles, { maxWidth: maxColumns * WIDEST_TILE * fontScale }];
-  return { shape: "tile", minWidth: 180, maxColumns, gap: "lg", style };
-}
-
-const styles = StyleSheet.create({
-  tiles: { alignSelf: "center", width: "100%", marginVertical: "auto" },
-});

@@ -10,7 +10,7 @@ export function Scene({ picture, children }) {
   const upright = isNarrow ? "sm" : "xl";
   return (
     <Column
-      align="center"
+      align={isShort && isLandscape ? "flex-start" : "center"}
       justify="center"
       gap={isLandscape ? "xxxl" : upright}
       style={[styles.scene, isLandscape && styles.sideways]}
@@ -26,5 +26,5 @@ export function Scene({ picture, children }) {
 const styles = StyleSheet.create({
   scene: { flexGrow: 1 },
   sideways: { flexDirection: "row" },
-  words: { flexShrink: 1, width: "100%", maxWidth: sizes.sheet },
+  words: { alignSelf: "center", flexShrink: 1, width: "100%", maxWidth: sizes.sheet },
 });

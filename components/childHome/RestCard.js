@@ -41,7 +41,7 @@ export function RestCard({ mood, next, today }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexGrow: 1, maxHeight: 560 },
+  card: { flexGrow: 1, maxHeight: 420 },
   next: { padding: space.md, borderRadius: radius.xl, backgroundColor: colors.sunken },
   words: { flexShrink: 1 },
 }));

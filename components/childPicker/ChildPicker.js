@@ -16,16 +16,25 @@ const WIDEST_TILE = 320;
 export function ChildPicker() {
   const { t } = useTranslation("child");
   const { children, pick, leave } = useChildPicker();
-  const { fontScale, isLandscape, isShort, isNarrow } = useLayout();
+  const { fontScale, isLandscape, isShort, isNarrow, isWide } = useLayout();
   const columns = columnsFor(children.length, isLandscape);
-  const isSnug = isShort || isNarrow;
+  const isSnug = isShort || isNarrow || children.length > 4;
+  const phoneTile = isSnug ? "small" : "medium";
+  const tileSize = isWide && !isShort ? "large" : phoneTile;
   const Title = isSnug ? Row : Column;
 
+  const grownUps = (
+    <Row wrap justify="center">
+      <Button pill variant="quiet" icon={Lock} label={t("picker.grownUps")} onPress={leave} />
+      <OfflineChip />
+    </Row>
+  );
+
   return (
-    <Page wide>
+    <Page wide footer={grownUps}>
       <Column align="center" justify="center" gap={isSnug ? "md" : "xxl"} style={styles.stage}>
         <Title align="center" style={styles.title}>
-          <Logo size={isSnug ? 48 : 96} />
+          <Logo size={isSnug ? 48 : 80} />
           <Words variant={isSnug ? "title" : "display"} heading={1} center>
             {t("picker.title")}
           </Words>
@@ -47,16 +56,12 @@ export function ChildPicker() {
           >
             {children.map((child) => (
               <ChildTheme key={child.id} color={child.color}>
-                <ChildTile child={child} onPress={() => pick(child)} />
+                <ChildTile child={child} size={tileSize} onPress={() => pick(child)} />
               </ChildTheme>
             ))}
           </Grid>
         )}
       </Column>
-      <Row wrap justify="center">
-        <Button pill variant="quiet" icon={Lock} label={t("picker.grownUps")} onPress={leave} />
-        <OfflineChip />
-      </Row>
     </Page>
   );
 }

@@ -4,18 +4,22 @@ import { StyleSheet } from "react-native";
 import { space } from "../../design";
 import { useStepTimer } from "../../hooks/checklist/useStepTimer";
 import { useChildGlance } from "../../hooks/child/useChildGlance";
-import { useLayout } from "../../hooks/useLayout";
 import { formatCountdown, formatList } from "../../utils/format";
 import { PictureRow, TickMark } from "../child";
 import { Avatar, ChunkyCard, EmojiTile, Pill, Words } from "../ui";
 
+const SIZES = {
+  small: { avatar: 72, picture: 36, nameFits: 7 },
+  medium: { avatar: 104, picture: 40, nameFits: 10 },
+  large: { avatar: 152, picture: 60, nameFits: 14 },
+};
 const RESTING = { dayOff: "🏖️", free: "🪁" };
 
 /** A child, with what they have left today in pictures. */
-export function ChildTile({ child, onPress }) {
+export function ChildTile({ child, size, onPress }) {
   const { t } = useTranslation("child");
   const { mood, left, runningTimerId } = useChildGlance(child.id);
-  const { avatar, picture, nameFits } = sizesFor(useLayout());
+  const { avatar, picture, nameFits } = SIZES[size];
   const status = t(`picker.${mood}`, { count: left.length });
   const spoken = t(mood === "busy" ? "picker.cardWithRoutines" : "picker.card", {
     name: child.name,
@@ -32,7 +36,7 @@ export function ChildTile({ child, onPress }) {
       onPress={onPress}
       style={styles.tile}
     >
-      <Avatar onTint child={child} size={avatar} />
+      <Avatar onTint child={child} size={avatar} style={styles.avatar} />
       <Words variant={child.name.length > nameFits ? "childLabel" : "title"} center>
         {child.name}
       </Words>
@@ -65,13 +69,7 @@ function Countdown({ id }) {
   return <Pill tone="card" emoji="⏱️" label={formatCountdown(secondsLeft)} />;
 }
 
-function sizesFor({ isShort, isNarrow, isWide }) {
-  if (isShort || isNarrow) return { avatar: 72, picture: 36, nameFits: 7 };
-  return isWide
-    ? { avatar: 152, picture: 60, nameFits: 14 }
-    : { avatar: 104, picture: 40, nameFits: 10 };
-}
-
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: "center", paddingTop: space.lg, paddingBottom: space.md },
+  tile: { flexGrow: 1, alignItems: "center" },
+  avatar: { marginTop: space.xs },
 });
