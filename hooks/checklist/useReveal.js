@@ -15,7 +15,7 @@ export function useReveal() {
     (view) => {
       scroller.current
         ?.getNativeScrollRef()
-        .measureInWindow((_x, frameTop, _width, frameHeight) => {
+        ?.measureInWindow((_x, frameTop, _width, frameHeight) => {
           view.measureInWindow((_left, top, _across, height) => {
             const above = top - MARGIN - frameTop;
             const below = top + height + MARGIN - frameTop - frameHeight;

@@ -24,7 +24,7 @@ jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 jest.mock("expo-haptics");
 jest.mock("expo-keep-awake");
 jest.mock("expo-router", () => ({ useLocalSearchParams: jest.fn() }));
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => ({ View: require("react-native").View }));
 jest.mock("../../../components/pin", () => ({}));
 jest.mock("../../../components/shell", () => require("../../../components/shell/OfflineChip"));
 jest.mock("../../../components/checklist/StepCard", () => ({
