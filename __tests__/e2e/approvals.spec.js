@@ -32,7 +32,7 @@ test("Approvals lists what waits, oldest first, and a decision can be undone for
     /Movie night/,
   ]);
 
-  await button(page, "Approve Morning for Ava").first().dblclick({ delay: 60 });
+  await button(page, "Approve Morning for Ava").first().dblclick();
   await expect.poll(coins).toMatchObject({ coinBalance: 5 });
   await expect(cards).toHaveCount(3);
   await button(page, "Approve all").click();

@@ -1,6 +1,7 @@
+import { field } from "../../test/browser/account.js";
 import { button, heading, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
-import { checkbox, dayOf, field, sheet } from "../../test/browser/parent.js";
+import { checkbox, dayOf, sheet } from "../../test/browser/parent.js";
 
 const balance = (page, coins) => page.getByRole("img", { name: `Balance: ${coins} coins` });
 
@@ -44,7 +45,7 @@ test("a child is added, edited, given coins, made read-only and deleted", async 
 
   await button(page, "Give coins").click();
   await field(page, "Coins").fill("12");
-  await button(page, "Being kind").click();
+  await button(page, "Kindness").click();
   await button(page, "Give").dblclick();
   await expect.poll(leo).toMatchObject({ coinBalance: 12 });
   await family.buy(await leo(), await family.addReward());

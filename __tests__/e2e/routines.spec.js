@@ -1,6 +1,7 @@
+import { field } from "../../test/browser/account.js";
 import { button, enterPin, heading, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
-import { checkbox, dayOf, field, sheet } from "../../test/browser/parent.js";
+import { checkbox, dayOf, sheet } from "../../test/browser/parent.js";
 
 const stepLabels = (page) =>
   page.getByRole("textbox", { name: /^Step/ }).evaluateAll((all) => all.map(({ value }) => value));
@@ -142,13 +143,13 @@ test("leaving an editor asks first, but only when something would be lost", asyn
   await field(page, "Title").fill("Early start");
   await button(page, "Close").click();
   await button(page, "Keep editing").click();
-  await page.goBack();
-  await expect(question(page)).toBeVisible();
-  await button(page, "Keep editing").click();
   await expect(field(page, "Title")).toHaveValue("Early start");
 
-  await button(page, "Close").click();
+  const wentBack = page.goBack();
+  await expect(question(page)).toBeVisible();
+
   await button(page, "Discard changes").click();
+  await wentBack;
   await expect(button(dayOf(page), /^Morning/)).toBeVisible();
   await expect(page).toHaveURL("/parent");
 });

@@ -20,6 +20,14 @@ function TintedPurse({ child, onAdjust }) {
   const { t } = useTranslation("today");
   const styles = useStyles();
   const { coinBalance, heldCoins } = child;
+  const adjusting = (way) => ({
+    grow: true,
+    variant: "quiet",
+    label: t(`purse.${way}.label`),
+    onPress: () => onAdjust(way),
+    style: styles.onTint,
+  });
+
   return (
     <Column gap="lg" style={styles.purse}>
       <Row wrap gap="lg">
@@ -38,17 +46,8 @@ function TintedPurse({ child, onAdjust }) {
         </Column>
       </Row>
       <Row wrap gap="sm">
-        <Button grow icon={Plus} label={t("purse.give.label")} onPress={() => onAdjust("give")} />
-        {coinBalance > 0 && (
-          <Button
-            grow
-            variant="quiet"
-            icon={Minus}
-            label={t("purse.take.label")}
-            onPress={() => onAdjust("take")}
-            style={styles.onTint}
-          />
-        )}
+        <Button {...adjusting("give")} icon={Plus} />
+        {coinBalance > 0 && <Button {...adjusting("take")} icon={Minus} />}
       </Row>
     </Column>
   );

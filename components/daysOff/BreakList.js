@@ -9,15 +9,18 @@ import { newId } from "../../services/random";
 import { showToast } from "../../services/toast";
 import { formatDay, formatList } from "../../utils/format";
 import { ShowMore } from "../lists";
-import { ListGroup, ListRow, RoundButton } from "../ui";
+import { Column, DoubleTapGuard, ListGroup, ListRow, RoundButton } from "../ui";
 
 export function BreakList({ breaks, step }) {
   return (
-    <ShowMore as={ListGroup} step={step}>
-      {breaks.map(({ key, ...fields }) => (
-        <BreakRow key={key} {...fields} />
-      ))}
-    </ShowMore>
+    <Column>
+      <ShowMore as={ListGroup} step={step}>
+        {breaks.map(({ key, ...fields }) => (
+          <BreakRow key={key} {...fields} />
+        ))}
+      </ShowMore>
+      <DoubleTapGuard key={breaks.length} />
+    </Column>
   );
 }
 

@@ -1,2 +1,1 @@
 export { ShowMore } from "./ShowMore";
-export { Steady } from "./Steady";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { sizes, space } from "../../design";
 import { weekdaysFrom } from "../../domain/days";
@@ -44,11 +45,13 @@ export function DaysField({ value, onChange, label, error }) {
 
 // Where seven targets do not fit across, four and three look better than six and one.
 function Week(props) {
-  const { width, fontScale } = useLayout();
-  const fitsAcross = width - 2 * space.lg >= 7 * sizes.target * fontScale;
+  const { width, isLargeText } = useLayout();
+  const fitsAcross = !isLargeText && width - 2 * space.lg >= 7 * sizes.target;
   return fitsAcross ? (
-    <Row wrap gap="none" justify="space-between" {...props} />
+    <Row wrap gap="none" justify="space-between" style={styles.week} {...props} />
   ) : (
     <Grid minWidth={space.xxxl} maxColumns={4} gap="xs" {...props} />
   );
 }
+
+const styles = StyleSheet.create({ week: { maxWidth: 7 * (sizes.target + space.md) } });

@@ -6,7 +6,7 @@ import { useRoutineEditor } from "../../hooks/routines/useRoutineEditor";
 import { EditorPage } from "../editor";
 import { Field } from "../fields";
 import { DeleteRoutineButton } from "../routines";
-import { Column, Grid, ListGroup, Toggle } from "../ui";
+import { Column, DoubleTapGuard, Grid, ListGroup, Toggle } from "../ui";
 import { PreviewRow } from "./PreviewRow";
 import { RoutineFields } from "./RoutineFields";
 import { SaveBlockers } from "./SaveBlockers";
@@ -47,6 +47,7 @@ export function RoutineEditor({ routine, draft }) {
           </Column>
         </Grid>
       </EditorPage>
+      {editor.isNew && <DoubleTapGuard />}
     </GestureHandlerRootView>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useAddRoutine } from "../../hooks/routines/useAddRoutine";
 import { useChildDay } from "../../hooks/today/useChildDay";
@@ -18,7 +17,7 @@ export function ChildDay({ child }) {
 
   return (
     <>
-      <ListGroup role="group" aria-label={t("dayOf", { name: child.name })} style={styles.card}>
+      <ListGroup role="group" aria-label={t("dayOf", { name: child.name })}>
         <Header child={child} streak={streak} />
         {isDayOff && (
           <ListRow
@@ -86,5 +85,3 @@ function NoRoutines({ child: { id, name } }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,15 +1,25 @@
+import { useQuickStart } from "../../hooks/today/useQuickStart";
 import { useListed } from "../../hooks/useRecords";
 import { NoChildren } from "../children";
-import { Grid } from "../ui";
+import { Column, Grid } from "../ui";
 import { ChildDay } from "./ChildDay";
+import { QuickStart } from "./QuickStart";
 
 export function ChildDays() {
   const children = useListed("children");
+  const guide = useQuickStart();
   if (children.length === 0) return <NoChildren />;
   return (
-    <Grid minWidth={330} maxColumns={Math.min(children.length, 3)}>
+    <Grid minWidth={330} maxColumns={guide.next || children.length > 1 ? 2 : 1}>
+      {guide.next && (
+        <Column>
+          <QuickStart {...guide} />
+        </Column>
+      )}
       {children.map((child) => (
-        <ChildDay key={child.id} child={child} />
+        <Column key={child.id}>
+          <ChildDay child={child} />
+        </Column>
       ))}
     </Grid>
   );

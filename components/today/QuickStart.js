@@ -5,17 +5,13 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
-import { useQuickStart } from "../../hooks/today/useQuickStart";
 import { formatNumber } from "../../utils/format";
 import { Wren } from "../art";
 import { Column, Icon, ListGroup, ListRow, RoundButton, Row, Words } from "../ui";
 
-export function QuickStart() {
+export function QuickStart({ steps, next, dismiss }) {
   const { t } = useTranslation("today");
   const styles = useStyles();
-  const { steps, next, dismiss } = useQuickStart();
-  if (!next) return null;
-
   return (
     <Column gap="sm" style={styles.guide}>
       <Row gap="sm" style={styles.header}>

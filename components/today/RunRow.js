@@ -8,7 +8,7 @@ import { useRunActions } from "../../hooks/approvals/useRunActions";
 import { useRunWords } from "../../hooks/today/useRunWords";
 import { useLayout } from "../../hooks/useLayout";
 import { StepStrip } from "../routines";
-import { Button, ListRow } from "../ui";
+import { Button, DoubleTapGuard, ListRow } from "../ui";
 import { RunStatus } from "./RunStatus";
 
 export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
@@ -36,6 +36,7 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
           style={styles.underTitle}
         />
       )}
+      {status === "approved" && <DoubleTapGuard />}
     </>
   );
 });

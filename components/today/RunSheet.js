@@ -1,6 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import Minus from "lucide-react-native/icons/minus";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
@@ -11,6 +10,7 @@ import { View } from "react-native";
 import { isHandedIn } from "../../domain/runs";
 import { useRunSheet } from "../../hooks/today/useRunSheet";
 import { useRunWords } from "../../hooks/today/useRunWords";
+import { useLayout } from "../../hooks/useLayout";
 import { DecisionButtons, RejectSheet } from "../approvals";
 import { StepList } from "../routines";
 import { Avatar, Banner, Button, CoinPill, Column, Icon, Row, Sheet, Words } from "../ui";
@@ -19,8 +19,8 @@ import { RunStatus } from "./RunStatus";
 const ACTION_ICONS = { undo: Undo, skip: SkipForward, bringBack: Undo, edit: Pencil };
 
 const STEP_MARKS = {
-  ticked: { icon: CircleCheck, tone: "primary" },
-  unticked: { icon: Circle, tone: "outline" },
+  ticked: { icon: Check, tone: "primary" },
+  unticked: { icon: Minus, tone: "outline" },
   again: { icon: RotateCcw, tone: "coin" },
 };
 
@@ -29,9 +29,12 @@ export function RunSheet({ item, child, onClose }) {
   const { routine, run, status, coinValue } = item;
   const { when, state } = useRunWords(item);
   const sheet = useRunSheet(item, onClose);
+  const { isShort, isLargeText } = useLayout();
+  const hasRoomForFooter = !isShort && !isLargeText;
+  const actions = <Actions sheet={sheet} title={routine.title} name={child.name} />;
 
   return (
-    <Sheet title={routine.title} onClose={onClose}>
+    <Sheet title={routine.title} onClose={onClose} footer={hasRoomForFooter && actions}>
       <Row wrap gap="sm" justify="space-between">
         <Row wrap gap="sm">
           <Avatar child={child} size={28} />
@@ -44,7 +47,7 @@ export function RunSheet({ item, child, onClose }) {
       </Row>
       {status === "sent_back" && run.note ? <Banner emoji="💬" message={run.note} /> : null}
       <StepList steps={routine.steps} markOf={(step) => <StepMark step={step} run={run} />} />
-      <Actions sheet={sheet} title={routine.title} name={child.name} />
+      {!hasRoomForFooter && actions}
       {sheet.isRejecting && (
         <RejectSheet
           {...{ run, routine, child }}
@@ -63,7 +66,7 @@ function StepMark({ step, run }) {
   const mark = run?.redoStepIds.includes(step.id) ? "again" : tick;
   return (
     <View accessible role="img" aria-label={t(`run.${mark}`)}>
-      <Icon size={24} {...STEP_MARKS[mark]} />
+      <Icon strokeWidth={3} {...STEP_MARKS[mark]} />
     </View>
   );
 }

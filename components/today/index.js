@@ -1,3 +1,2 @@
 export { ChildDays } from "./ChildDays";
-export { QuickStart } from "./QuickStart";
 export { Shortcuts } from "./Shortcuts";

@@ -9,10 +9,6 @@ export function balanceOnToday(page, coins, name) {
   return button(dayOf(page, name), new RegExp(`^Open .*, ${coins} coins?$`));
 }
 
-export function field(scope, label) {
-  return scope.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
 export function checkbox(scope, name) {
   return scope.getByRole("checkbox", { name });
 }

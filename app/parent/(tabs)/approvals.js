@@ -7,8 +7,7 @@ import {
   RejectSheet,
   SubmittedRuns,
 } from "../../../components/approvals";
-import { Steady } from "../../../components/lists";
-import { Blank, Page } from "../../../components/ui";
+import { Blank, DoubleTapGuard, Page } from "../../../components/ui";
 import { useApprovals } from "../../../hooks/approvals/useApprovals";
 
 export default function ApprovalsScreen() {
@@ -16,22 +15,22 @@ export default function ApprovalsScreen() {
   const { submitted, pending, forgotten, recent, waitingCount, rejecting, actions } =
     useApprovals();
   return (
-    <Page inTabs wide title={t("title")}>
-      <Steady gap="xl" contents={waitingCount}>
-        {waitingCount === 0 && (
-          <Blank
-            pose="sleeping"
-            compact={recent.length > 0}
-            title={t("empty.title")}
-            message={t("empty.message")}
-            action={{ variant: "soft", label: t("empty.action"), onPress: actions.openToday }}
-          />
-        )}
-        <SubmittedRuns items={submitted} actions={actions} />
-        <PendingPurchases items={pending} actions={actions} />
-        <ForgottenRuns items={forgotten} actions={actions} />
-        <RecentDecisions items={recent} actions={actions} />
-      </Steady>
+    <Page inTabs wide gap="xl" title={t("title")}>
+      {waitingCount === 0 && (
+        <Blank
+          pose="sleeping"
+          compact={recent.length > 0}
+          title={t("empty.title")}
+          message={t("empty.message")}
+          action={{ variant: "soft", label: t("empty.action"), onPress: actions.openToday }}
+        />
+      )}
+      <SubmittedRuns items={submitted} actions={actions} />
+      <PendingPurchases items={pending} actions={actions} />
+      <ForgottenRuns items={forgotten} actions={actions} />
+      <RecentDecisions items={recent} actions={actions} />
+      {/* When a card leaves, the next one slides under the finger. */}
+      <DoubleTapGuard key={waitingCount} />
       {rejecting && <RejectSheet {...rejecting} onClose={actions.stopRejecting} />}
     </Page>
   );

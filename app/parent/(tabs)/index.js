@@ -4,7 +4,7 @@ import { RecoveryBanner } from "../../../components/keys";
 import { ReminderBanner } from "../../../components/notifications";
 import { TimeZoneBanner } from "../../../components/settings";
 import { HandOverButton } from "../../../components/shell";
-import { ChildDays, QuickStart, Shortcuts } from "../../../components/today";
+import { ChildDays, Shortcuts } from "../../../components/today";
 import { Page } from "../../../components/ui";
 import { useToday } from "../../../hooks/useClock";
 import { useLayout } from "../../../hooks/useLayout";
@@ -26,7 +26,6 @@ export default function TodayScreen() {
       <ReminderBanner />
       <TimeZoneBanner />
       <RecoveryBanner />
-      <QuickStart />
       <ChildDays />
     </Page>
   );
