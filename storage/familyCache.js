@@ -1,5 +1,5 @@
 import { monthOf } from "../domain/days.js";
-import { CHILD_TABLES, TABLES } from "../domain/tables.js";
+import { TABLES } from "../domain/tables.js";
 import { erase, readAll, writeAll } from "./scope.js";
 
 const FORMAT = 1;
@@ -38,7 +38,7 @@ export function createFamilyCache({ keyValue, documents }) {
     const recordsOf = (table) =>
       index.shards.filter((shard) => tableOf(shard) === table).flatMap((s) => stored.get(s));
     const changes = Object.fromEntries(TABLES.map((table) => [table, recordsOf(table)]));
-    return { cursor: index.cursor, changes: withoutOrphans(changes) };
+    return { cursor: index.cursor, changes };
   }
 
   function noteChanges(before, after) {
@@ -56,6 +56,10 @@ export function createFamilyCache({ keyValue, documents }) {
     const pairs = [...dirtyShardsOf(after)];
     const emptied = pairs.filter(([, records]) => records.length === 0).map(([shard]) => shard);
     const kept = [...new Set([...shards, ...dirty])].filter((shard) => !emptied.includes(shard));
+
+    // Half of this save would leave records that name a missing child, so half must read as damaged.
+    const losesChild = [...before.children.keys()].some((id) => !after.children.has(id));
+    if (losesChild) await keyValue.multiRemove(["index"]);
 
     for (const store of [documents, keyValue]) {
       const own = pairs.filter(([shard]) => storeOf(shard) === store);
@@ -81,14 +85,6 @@ export function createFamilyCache({ keyValue, documents }) {
   }
 
   return { load, save };
-}
-
-// A restart between two shards can leave records whose child is gone. The next pull mends the rest.
-function withoutOrphans(changes) {
-  const childIds = new Set(changes.children.map((child) => child.id));
-  const hasOwner = ({ childId }) => !childId || childIds.has(childId);
-  const owned = CHILD_TABLES.map((table) => [table, changes[table].filter(hasOwner)]);
-  return { ...changes, ...Object.fromEntries(owned) };
 }
 
 function shardOf(table, record) {
