@@ -1,7 +1,11 @@
-/** A PushService whose alerts come from `send`, which keeps each one in `sent`. */
-export function createFakePush() {
+/**
+ * A PushService whose alerts come from `send`, which keeps each one in `sent`. As on a phone, the
+ * alert that started the app goes to the first listener.
+ */
+export function createFakePush(startingAlert) {
   const listeners = new Set();
   const sent = [];
+  const unheard = startingAlert ? [startingAlert] : [];
   let token = null;
 
   async function register() {
@@ -15,6 +19,7 @@ export function createFakePush() {
 
   function onReceive(listener) {
     listeners.add(listener);
+    unheard.splice(0).forEach(send);
     return () => listeners.delete(listener);
   }
 

@@ -4,9 +4,10 @@ import { createFakePush } from "./fakePush.js";
 
 /**
  * Push and billing with no vendor behind them. Browser tests and the console steer them through
- * `standIns`: `standIns.billing.outcome = "fail"`. A test sets `sentryDsn` before the app starts.
+ * `standIns`: `standIns.billing.outcome = "fail"`. A test can set two globals before the start.
  */
 export function createOutsideStandIns() {
-  globalThis.standIns = { push: createFakePush(), billing: createFakeBilling() };
-  return { ...globalThis.standIns, crashReports: startCrashReports(globalThis.sentryDsn) };
+  const { startingAlert, sentryDsn } = globalThis;
+  globalThis.standIns = { push: createFakePush(startingAlert), billing: createFakeBilling() };
+  return { ...globalThis.standIns, crashReports: startCrashReports(sentryDsn) };
 }

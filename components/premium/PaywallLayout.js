@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, sizes, space } from "../../design";
+import { radius, shadows, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { RoundButton } from "../ui";
 import { HERO_ASPECT, PaywallHero } from "./PaywallHero";
@@ -73,7 +73,7 @@ function placeOfOffer({ isLandscape, isWide, isShort, isLargeText }) {
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
   fill: { flex: 1 },
-  close: { position: "absolute", zIndex: 1, margin: space.md },
+  close: { position: "absolute", zIndex: 1, margin: space.md, boxShadow: shadows.resting },
   above: {
     flexGrow: 1,
     justifyContent: "center",

@@ -21,8 +21,8 @@ export function PaywallPitch({ reason, lapsedOn }) {
       {lapsedOn && (
         <Banner
           emoji="⏳"
-          title={t("standing.lapsed.title", { day: formatDay(lapsedOn, "dated") })}
-          message={t("standing.lapsed.detail")}
+          title={t("standing.lapsed.detail", { day: formatDay(lapsedOn, "dated") })}
+          message={t("afterLapse")}
         />
       )}
     </>
