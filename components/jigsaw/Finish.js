@@ -7,7 +7,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { formatDay } from "../../utils/format";
 import { Wren } from "../art";
 import { Moving } from "../celebrate";
-import { ChunkyButton, Column, Words } from "../ui";
+import { ChunkyButton, Words } from "../ui";
 
 const WORDS_HEIGHT = 190;
 const WREN = { smallest: 64, largest: 180 };
@@ -25,13 +25,11 @@ export function Finish({ finishedOn, height, onReplay }) {
           <Wren pose="cheering" size={wrenSize} />
         </Moving>
       )}
-      <Column gap="none">
-        <Words variant="title" heading={2} center>
-          {t("finish.title")}
-        </Words>
-        <Words center>{t("finish.since", { day: formatDay(finishedOn, "long") })}</Words>
-      </Column>
+      <Words variant="title" heading={2} center>
+        {t("finish.title")}
+      </Words>
       <ChunkyButton icon={RotateCcw} label={t("playAgain")} onPress={onReplay} />
+      <Words center>{t("finish.since", { day: formatDay(finishedOn, "long") })}</Words>
     </ScrollView>
   );
 }
@@ -41,7 +39,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: space.md,
+    gap: space.sm,
     padding: space.md,
   },
 });

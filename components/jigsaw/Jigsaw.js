@@ -9,10 +9,8 @@ import { useJigsaw } from "../../hooks/puzzles/useJigsaw";
 import { useJigsawTable } from "../../hooks/puzzles/useJigsawTable";
 import { useLayout } from "../../hooks/useLayout";
 import { Confetti } from "../celebrate";
-import { BackButton, SwitchAvatar } from "../child";
-import { OfflineChip } from "../shell";
-import { Column, Row, Words } from "../ui";
 import { Finish } from "./Finish";
+import { PlayHeader } from "./PlayHeader";
 import { Table } from "./Table";
 import { Tools } from "./Tools";
 
@@ -33,32 +31,18 @@ export function Jigsaw({ puzzle, ...rest }) {
 
 function Round({ puzzle, childId, round, title, onBack, onReplay }) {
   const styles = useStyles();
-  const { isWide, isLandscape, isShort, isLargeText } = useLayout();
+  const { isWide, isLandscape, isShort } = useLayout();
   const game = useJigsaw({ puzzle, childId, round });
   const table = useJigsawTable(game);
-  const isRoomy = isWide && !isShort;
   const hasToolsAbove = isWide || isLandscape;
   const tools = !game.isWhole && <Tools game={game} table={table} />;
 
   return (
     <GestureHandlerRootView style={styles.screen}>
-      <SafeAreaView role="main" style={[styles.page, isRoomy && styles.roomy]}>
-        <Row gap="sm">
-          <BackButton onPress={onBack} />
-          <SwitchAvatar />
-          <Column grow gap="none" align="flex-start">
-            <Words
-              variant={isRoomy ? "title" : "step"}
-              heading={1}
-              numberOfLines={isLargeText ? 1 : 2}
-              style={styles.title}
-            >
-              {title}
-            </Words>
-            <OfflineChip />
-          </Column>
+      <SafeAreaView role="main" style={[styles.page, isWide && !isShort && styles.roomy]}>
+        <PlayHeader title={title} onBack={onBack}>
           {hasToolsAbove && tools}
-        </Row>
+        </PlayHeader>
         <View style={styles.table} onLayout={table.measure}>
           {table.layout && (
             <Table game={game} table={table} title={title}>
@@ -88,6 +72,5 @@ const useStyles = themedStyles((colors) => ({
   },
   page: { flex: 1, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   roomy: { gap: space.lg, paddingHorizontal: space.xxl, paddingVertical: space.xxl },
-  title: { maxWidth: "100%" },
   table: { flex: 1, zIndex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { memo, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, Pressable, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
@@ -10,6 +10,7 @@ import { cardboard } from "../../design/jigsaw";
 import { usePieceGesture } from "../../hooks/puzzles/usePieceGesture";
 import { usePieceMotion } from "../../hooks/puzzles/usePieceMotion";
 import { Moving } from "../celebrate";
+import { Touchable } from "../ui";
 import { PieceArt, pieceBox } from "./PieceArt";
 
 /** A slot in the tray, which takes the touches, and the piece, which goes where the finger does. */
@@ -38,9 +39,8 @@ export const LoosePiece = memo(function LoosePiece({
     <>
       <GestureDetector gesture={gesture}>
         <Animated.View style={[slotBox(tray.slotSize), animated.slotStyle]}>
-          <Pressable
-            role="button"
-            aria-label={t("play.piece", { row: piece.row + 1, column: piece.column + 1 })}
+          <Touchable
+            label={t("play.piece", { row: piece.row + 1, column: piece.column + 1 })}
             {...{ [CHOSEN_STATE]: Boolean(glow) }}
             onPress={() => wasJustDragged() || onChoose(piece.index)}
             onFocus={() => onFocus(position)}

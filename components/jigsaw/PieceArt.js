@@ -38,7 +38,7 @@ export const PieceArt = memo(function PieceArt({ piece, cut, uri, glow }) {
         <Path
           d={piece.path}
           stroke={glow}
-          strokeWidth={14}
+          strokeWidth={8}
           strokeLinejoin="round"
           strokeLinecap="round"
         />

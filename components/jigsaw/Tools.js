@@ -22,7 +22,7 @@ export function Tools({ game, table }) {
     <Row gap="sm">
       <Pill
         tone="card"
-        size="medium"
+        size={isLargeText ? "small" : "medium"}
         emoji={isTight ? undefined : "🧩"}
         label={t(isTight ? "progress.short" : "progress.medium", figures)}
         spoken={t("progress.spoken", figures)}

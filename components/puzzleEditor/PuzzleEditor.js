@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePuzzleEditor } from "../../hooks/puzzles/usePuzzleEditor";
@@ -18,9 +19,17 @@ export function PuzzleEditor({ puzzle }) {
   const editor = usePuzzleEditor(puzzle);
   const closed = editor.isReadOnly && { title: puzzle.title || t("untitled"), actions: null };
 
+  // A problem with the photo is told above it, which may have scrolled away.
+  const page = useRef(null);
+  const { problem } = editor.draft;
+  useEffect(() => {
+    if (problem) page.current?.scrollTo({ y: 0 });
+  }, [problem]);
+
   return (
     <EditorPage
       wide={isWide}
+      scrollRef={page}
       editor={editor}
       title={t(puzzle ? "editor.edit" : "editor.new")}
       {...closed}

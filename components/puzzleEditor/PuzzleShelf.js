@@ -83,7 +83,6 @@ function ShelfRow({ puzzle, isReadOnly }) {
   return (
     <View>
       <ListRow
-        chevron
         title={puzzle.title || t("untitled")}
         subtitle={lines.filter(Boolean).join("\n")}
         leading={<PhotoTile uri={uri} size={60} rounding="md" />}

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { useLayout } from "../../hooks/useLayout";
+import { Burst } from "../celebrate";
 import { PhotoTile } from "../photo";
 import { ChunkyButton, CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
 import { Frost } from "./Frost";
@@ -16,6 +17,7 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
   const { height } = useLayout();
   const isLocked = stage === "locked";
   const size = Math.min(LARGEST_PHOTO, height / 3);
+  const outlook = coinsLeft < 0 ? t("offer.keepGoing") : t("offer.left", { count: coinsLeft });
 
   return (
     <Column align="center">
@@ -23,6 +25,7 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
         <Animated.View style={[StyleSheet.absoluteFill, THAW, { opacity: isLocked ? 1 : 0 }]}>
           <Frost uri={uri} isOpening={!isLocked} />
         </Animated.View>
+        {!isLocked && <Burst turn={0} size={size} />}
       </PhotoTile>
       <Row wrap gap="sm" justify="center">
         <Pill size="medium" emoji="🧩" label={t("pieces", { count: pieces })} />
@@ -37,11 +40,9 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
           style={{ width: size }}
         />
       )}
-      {isLocked && (
-        <Words variant="lead" tone="muted" center>
-          {coinsLeft < 0 ? t("offer.keepGoing") : t("offer.left", { count: coinsLeft })}
-        </Words>
-      )}
+      <Words variant="lead" tone="muted" center>
+        {isLocked ? outlook : t("offer.keep")}
+      </Words>
     </Column>
   );
 }
