@@ -4,6 +4,8 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
+import { useCheckout } from "../../hooks/shop/useCheckout";
+import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { Wren } from "../art";
 import { Confetti } from "../celebrate";
@@ -11,10 +13,11 @@ import { ChunkyButton, CoinPill, Column, Emoji, Row, Sheet, Words } from "../ui"
 import { Ticket } from "./Ticket";
 
 /** Asks once, then hands over the ticket. One button does both, so a double tap counts as one. */
-export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
+export function Checkout({ childId, reward, onClose }) {
   const { t } = useTranslation("shop");
   const styles = useStyles();
   const { isShort, isLargeText } = useLayout();
+  const { isBought, isCelebrating, buy } = useCheckout({ childId, reward, onRefused: onClose });
   const size = isShort || isLargeText ? 72 : 136;
   const Hero = isShort ? Row : Column;
   const step = isBought ? "bought" : "ask";
@@ -32,7 +35,7 @@ export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
             large
             grow
             label={t(`${step}.confirm`)}
-            {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: onBuy })}
+            {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: buy })}
           />
         </Row>
       }
@@ -49,8 +52,8 @@ export function Checkout({ reward, isBought, balance, onBuy, onClose }) {
           {isBought ? t("bought.message") : reward.title}
         </Words>
       </Hero>
-      {isBought ? <NewTicket reward={reward} /> : <Sum price={reward.price} balance={balance} />}
-      {isBought && <Confetti />}
+      {isBought ? <NewTicket reward={reward} /> : <Sum price={reward.price} />}
+      {isCelebrating && <Confetti />}
     </Sheet>
   );
 }
@@ -70,7 +73,8 @@ function NewTicket({ reward: { emoji, title, price } }) {
   );
 }
 
-function Sum({ price, balance }) {
+function Sum({ price }) {
+  const balance = useChild().coinBalance;
   const { t } = useTranslation("shop");
   const styles = useStyles();
   return (

@@ -1,12 +1,15 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { coinsToGo } from "../../domain/shop";
+import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { Blank, Grid } from "../ui";
 import { RewardCard } from "./RewardCard";
 
-export function RewardGrid({ child, rewards, onBuy, onSaveFor }) {
+export function RewardGrid({ rewards, onBuy, onSaveFor }) {
   const { t } = useTranslation("shop");
+  const child = useDeferredValue(useChild());
   const { isWide } = useLayout();
   if (rewards.length === 0) {
     return <Blank chunky pose="carrying" title={t("closed.title")} message={t("closed.message")} />;

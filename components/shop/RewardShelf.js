@@ -15,7 +15,7 @@ import { RewardRow } from "./RewardRow";
 
 export function RewardShelf({ shelf }) {
   const { t } = useTranslation("shop");
-  const { items, starters, waitingCount } = shelf;
+  const { items, starters } = shelf;
   const [on, off] = [true, false].map((isOn) =>
     items.filter(({ reward }) => reward.active === isOn),
   );
@@ -26,15 +26,6 @@ export function RewardShelf({ shelf }) {
         <Card padding="xs">
           <Blank compact pose="carrying" title={t("empty.title")} message={t("empty.message")} />
         </Card>
-      )}
-      {waitingCount > 0 && (
-        <ListGroup>
-          <ListRow
-            emoji="🎟️"
-            title={t("waiting", { count: waitingCount })}
-            onPress={shelf.openApprovals}
-          />
-        </ListGroup>
       )}
       <Rewards title={t("rewards")} items={on} onOpen={shelf.open} />
       {starters.length > 0 && (

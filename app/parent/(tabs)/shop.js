@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
 import { PuzzleShelf } from "../../../components/puzzleEditor";
-import { RewardShelf } from "../../../components/shop";
+import { RewardShelf, WaitingRewards } from "../../../components/shop";
 import { Button, Column, Grid, Page } from "../../../components/ui";
 import { useRewardShelf } from "../../../hooks/shop/useRewardShelf";
 
@@ -16,6 +16,7 @@ export default function Shop() {
       title={t("title")}
       actions={<Button pill icon={Plus} label={t("addReward")} onPress={shelf.add} />}
     >
+      <WaitingRewards count={shelf.waitingCount} onPress={shelf.openApprovals} />
       <Grid minWidth={340} maxColumns={2} gap="xxl">
         <RewardShelf shelf={shelf} />
         <Column>

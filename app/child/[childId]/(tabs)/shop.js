@@ -6,14 +6,12 @@ import { useChildShop } from "../../../../hooks/shop/useChildShop";
 
 export default function ChildShop() {
   const { t } = useTranslation("shop");
-  const { child, rewards, checkout, ask, buy, saveFor, leaveCheckout } = useChildShop();
+  const { childId, rewards, chosen, choose, saveFor } = useChildShop();
   return (
     <ChildPage title={t("title")}>
-      <Tickets childId={child.id} />
-      <RewardGrid child={child} rewards={rewards} onBuy={ask} onSaveFor={saveFor} />
-      {checkout && (
-        <Checkout {...checkout} balance={child.coinBalance} onBuy={buy} onClose={leaveCheckout} />
-      )}
+      <Tickets childId={childId} />
+      <RewardGrid rewards={rewards} onBuy={choose} onSaveFor={saveFor} />
+      {chosen && <Checkout childId={childId} reward={chosen} onClose={() => choose(null)} />}
     </ChildPage>
   );
 }
