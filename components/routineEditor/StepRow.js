@@ -7,12 +7,13 @@ import { View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { fonts, radius, sizes, space } from "../../design";
+import { radius, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { emojiName } from "../../utils/emoji";
 import { formatDuration } from "../../utils/format";
-import { EmojiPicker, FieldFrame, Input } from "../fields";
+import { EmojiPicker, FieldFrame } from "../fields";
 import { Emoji, Icon, Pill, Touchable } from "../ui";
+import { WrappingInput } from "./WrappingInput";
 
 export const StepRow = memo(function StepRow({
   id,
@@ -41,7 +42,7 @@ export const StepRow = memo(function StepRow({
           number={number}
           onPick={(picked) => actions.change(id, { icon: picked })}
         />
-        <Input
+        <WrappingInput
           label={t("steps.label", { number })}
           placeholder={t("steps.hint")}
           value={label}
@@ -51,7 +52,6 @@ export const StepRow = memo(function StepRow({
           onSubmitEditing={() => actions.addAfter(id)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={styles.input}
         />
         <StepOptions seconds={seconds} number={number} onPress={() => actions.open(id)} />
       </View>
@@ -132,6 +132,5 @@ const useStyles = themedStyles((colors) => ({
     height: sizes.target + space.sm,
   },
   picture: { alignItems: "flex-start", borderRadius: radius.md },
-  input: { paddingHorizontal: 0, fontFamily: fonts.bold },
   options: { flexDirection: "row", alignItems: "center", borderRadius: radius.lg },
 }));

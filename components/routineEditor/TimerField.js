@@ -16,7 +16,7 @@ export function TimerField({ value, onChange }) {
   return (
     <>
       <FieldFrame label={t("steps.timer")}>
-        <Grid minWidth={88} maxColumns={3} gap="sm" role="radiogroup" aria-label={t("steps.timer")}>
+        <Grid minWidth={72} maxColumns={3} gap="sm" role="radiogroup" aria-label={t("steps.timer")}>
           {USUAL_SECONDS.map((seconds) => (
             <Chip
               key={String(seconds)}

@@ -11,8 +11,10 @@ const MOST_FACES = 3;
 
 export function RoutineCard({ routine, isReadOnly, actions }) {
   const { t } = useTranslation("routines");
-  const children = useListed("children").filter(({ id }) => routine.childIds.includes(id));
-  const who = formatList(children.map(({ name }) => name)) || t("nobody");
+  const everyone = useListed("children");
+  const children = everyone.filter(({ id }) => routine.childIds.includes(id));
+  const names = formatList(children.map(({ name }) => name)) || t("nobody");
+  const who = children.length > 2 && children.length === everyone.length ? t("everyone") : names;
 
   return (
     <ListGroup role="group" aria-label={routine.title}>

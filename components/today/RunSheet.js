@@ -5,7 +5,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { isHandedIn } from "../../domain/runs";
 import { useRunSheet } from "../../hooks/today/useRunSheet";
@@ -13,7 +13,7 @@ import { useRunWords } from "../../hooks/today/useRunWords";
 import { useLayout } from "../../hooks/useLayout";
 import { DecisionButtons, RejectSheet } from "../approvals";
 import { StepList } from "../routines";
-import { Avatar, Banner, Button, CoinPill, Column, Icon, Row, Sheet, Words } from "../ui";
+import { Avatar, Banner, Button, CoinPill, Column, Icon, ListRow, Row, Sheet } from "../ui";
 import { RunStatus } from "./RunStatus";
 
 const ACTION_ICONS = { undo: Undo, skip: SkipForward, bringBack: Undo, edit: Pencil };
@@ -25,7 +25,6 @@ const STEP_MARKS = {
 };
 
 export function RunSheet({ item, child, onClose }) {
-  const { t } = useTranslation("today");
   const { routine, run, status, coinValue } = item;
   const { when, state } = useRunWords(item);
   const sheet = useRunSheet(item, onClose);
@@ -35,16 +34,18 @@ export function RunSheet({ item, child, onClose }) {
 
   return (
     <Sheet title={routine.title} onClose={onClose} footer={hasRoomForFooter && actions}>
-      <Row wrap gap="sm" justify="space-between">
-        <Row wrap gap="sm">
-          <Avatar child={child} size={28} />
-          <Words tone="muted">{t("approvals:byline", { name: child.name, when })}</Words>
-        </Row>
-        <Row wrap gap="sm">
-          <RunStatus item={item} label={state} />
-          <CoinPill amount={coinValue} />
-        </Row>
-      </Row>
+      <ListRow
+        leading={<Avatar child={child} size={40} />}
+        title={child.name}
+        subtitle={when}
+        style={styles.header}
+        trailing={
+          <Row wrap gap="sm">
+            <RunStatus item={item} label={state} />
+            <CoinPill amount={coinValue} />
+          </Row>
+        }
+      />
       {status === "sent_back" && run.note ? <Banner emoji="💬" message={run.note} /> : null}
       <StepList steps={routine.steps} markOf={(step) => <StepMark step={step} run={run} />} />
       {!hasRoomForFooter && actions}
@@ -102,3 +103,5 @@ function Actions({ sheet: { approve, markDone, others, setRejecting }, title, na
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ header: { minHeight: 0, paddingVertical: 0 } });
