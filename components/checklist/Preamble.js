@@ -1,5 +1,9 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
 import { useSentBack } from "../../hooks/checklist/useSentBack";
 import { useRecord } from "../../hooks/useRecords";
+import { formatList } from "../../utils/format";
 import { PictureRow, WrenSays } from "../child";
 import { Words } from "../ui";
 import { useBandTitleSize } from "./useBandTitleSize";
@@ -26,7 +30,14 @@ export function Preamble({ checklist }) {
 }
 
 function StepsToRedo({ checklist }) {
+  const { t } = useTranslation("checklist");
   const { redoStepIds } = useRecord("runs", checklist.runId);
   const steps = checklist.routine.steps.filter(({ id }) => redoStepIds.includes(id));
-  return steps.length > 0 && <PictureRow items={steps} most={6} size={40} tone="card" />;
+  if (steps.length === 0) return null;
+  const spoken = t("lookAgainAt", { steps: formatList(steps.map((step) => step.label)) });
+  return (
+    <View accessible role="img" aria-label={spoken}>
+      <PictureRow items={steps} most={6} size={40} tone="card" />
+    </View>
+  );
 }

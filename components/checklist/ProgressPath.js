@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,6 +12,8 @@ import { CoinPill, Meter, Row } from "../ui";
 const WREN = 44;
 const STONE = 14;
 const MOST_STONES = 10;
+
+const Prize = memo(CoinPill);
 
 /** Stepping stones, along which the wren hops to the coins. */
 export function ProgressPath({ done, total, coinValue }) {
@@ -33,9 +36,7 @@ export function ProgressPath({ done, total, coinValue }) {
         {total > MOST_STONES ? (
           <Meter grow value={done} max={total} track="card" height={STONE} />
         ) : (
-          Array.from({ length: total }, (_, index) => (
-            <View key={index} style={[styles.stone, index < done && styles.passed]} />
-          ))
+          Array.from({ length: total }, (_, index) => <Stone key={index} isPassed={index < done} />)
         )}
         <Moving style={[styles.wren, perch, !prefersCalm && styles.gliding]}>
           <Moving key={done} move="hop" times={done === total ? 3 : 1}>
@@ -43,10 +44,15 @@ export function ProgressPath({ done, total, coinValue }) {
           </Moving>
         </Moving>
       </View>
-      <CoinPill size="medium" tone="plain" amount={coinValue} />
+      <Prize size="medium" tone="plain" amount={coinValue} />
     </Row>
   );
 }
+
+const Stone = memo(function Stone({ isPassed }) {
+  const styles = useStyles();
+  return <View style={[styles.stone, isPassed && styles.passed]} />;
+});
 
 const useStyles = themedStyles((colors) => ({
   path: { flex: 1, flexDirection: "row", gap: 5, marginTop: WREN - 8, marginBottom: 5 },

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { isHandedIn, runIdOf } from "../../domain/runs";
@@ -10,6 +10,7 @@ import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
 import { useRecord } from "../useRecords";
 import { checklistActions } from "./checklistActions";
+import { useHasBecome } from "./useHasBecome";
 
 /** Holds nothing that a tick changes: each part follows its own slice of the run (see useSteps). */
 export function useChecklist() {
@@ -32,8 +33,7 @@ export function useChecklist() {
   }, [family, routineId, childId, date]);
 
   const isFinished = useFamilyState((state) => isHandedIn(state.tables.runs.get(opened.runId)));
-  const [wasUnfinished, setWasUnfinished] = useState(!isFinished);
-  if (!isFinished && !wasUnfinished) setWasUnfinished(true);
+  const justFinished = useHasBecome(isFinished);
 
   return useMemo(
     () => ({
@@ -42,11 +42,11 @@ export function useChecklist() {
       child,
       routine,
       isFinished,
-      justFinished: isFinished && wasUnfinished,
+      justFinished,
       switchMode: () =>
         send("child.choose", { childId: child.id, oneStepMode: !child.oneStepMode }),
       leave: () => goBack(`/child/${child.id}`),
     }),
-    [opened, child, routine, isFinished, wasUnfinished, family, send, play],
+    [opened, child, routine, isFinished, justFinished, family, send, play],
   );
 }
