@@ -183,7 +183,9 @@ test("a run sent back keeps its ticks, reads the note and points at the step", a
     note: "Socks too!",
     stepIds: [morning.steps[0].id],
   });
-  const page = await openDevice(family, `/child/${ava.id}`, TABLET);
+  const page = await openDevice(family, `/who?routineId=${morning.id}`, TABLET);
+  await button(page, /^Ava/).tap();
+  await button(page, "Back").tap();
   await button(page, /^Morning, Have another look/).tap();
 
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(3);

@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { isHandedIn, runIdOf } from "../../domain/runs";
 import { canOpenChecklist } from "../../domain/steps";
-import { goBack } from "../../services/navigation";
 import { useChild } from "../useChild";
 import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
@@ -45,7 +44,8 @@ export function useChecklist() {
       justFinished,
       switchMode: () =>
         send("child.choose", { childId: child.id, oneStepMode: !child.oneStepMode }),
-      leave: () => goBack(`/child/${child.id}`),
+      // Not simply back: a reminder opens the checklist with no day behind it.
+      leave: () => router.dismissTo(`/child/${child.id}`),
     }),
     [opened, child, routine, isFinished, justFinished, family, send, play],
   );
