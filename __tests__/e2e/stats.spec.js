@@ -24,7 +24,7 @@ async function scrollFeedTo(page, target) {
 }
 
 async function download(page, format) {
-  await button(page, "Export").click({ delay: 400 });
+  await button(page, "Export").click();
   const [file] = await Promise.all([page.waitForEvent("download"), button(page, format).click()]);
   return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
 }
@@ -81,6 +81,7 @@ test("a premium family reads a known month, a routine, its records and its histo
   await button(page, "Back").click();
 
   await choose(page, "Leo");
+  await expectToRead(panel(page, "figures"), "– completion 0 day streak");
   await expect(button(page, "Add a routine")).toBeVisible();
 });
 
@@ -160,6 +161,7 @@ test("offline, a parent reads the month, settles days from the calendar and expo
     Title: "14-day trophy",
     Balance: "282",
   });
+  await page.reload();
   const json = await download(page, /JSON/);
   expect(JSON.parse(json.text).children).toMatchObject([{ name: "Ava", coinBalance: 282 }]);
   expect(json.text).not.toMatch(/pinHash|pictureSecret|wrappedKey/);

@@ -28,7 +28,7 @@ export function fitLabels(columns, { width, fontScale, isWide }) {
 export function BarLabels({ columns, scale, chosen, fontScale, labelled, hasCaptions }) {
   const line = scale.top;
 
-  function words(index, top, text, tone) {
+  function words(name, index, top, text, tone) {
     const width = LABEL_WIDTH * fontScale;
     const place = {
       top,
@@ -37,7 +37,7 @@ export function BarLabels({ columns, scale, chosen, fontScale, labelled, hasCapt
       start: `${(100 * (index + 0.5)) / columns.length}%`,
     };
     return (
-      <View key={`${index} ${top}`} style={[styles.label, place]}>
+      <View key={`${name} ${index}`} style={[styles.label, place]}>
         <Words variant="caption" tone={tone}>
           {text}
         </Words>
@@ -53,10 +53,10 @@ export function BarLabels({ columns, scale, chosen, fontScale, labelled, hasCapt
     const below = hasCaptions ? scale.baseline + scale.lengthOf(down) : scale.bottom - line;
     const isCaptioned = hasCaptions || isChosen;
     return [
-      isCaptioned && upCaption && words(index, above, upCaption),
-      isCaptioned && down > 0 && words(index, below + space.xs, downCaption),
+      isCaptioned && upCaption && words("up", index, above, upCaption),
+      isCaptioned && down > 0 && words("down", index, below + space.xs, downCaption),
       labelled.includes(column) &&
-        words(index, scale.bottom + space.xs, label, isChosen ? "text" : "muted"),
+        words("label", index, scale.bottom + space.xs, label, isChosen ? "text" : "muted"),
     ].filter(Boolean);
   }
 

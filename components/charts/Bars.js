@@ -31,7 +31,7 @@ export function Bars({ columns, scale, tones, chosen, hasGuides }) {
     const x = `${index * slot + (slot - width) / 2}%`;
     return (
       <Rect
-        key={`${index} ${y}`}
+        key={`${index} ${y < baseline}`}
         x={x}
         y={y}
         width={`${width}%`}

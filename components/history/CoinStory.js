@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { WrenSays } from "../child";
@@ -12,7 +11,6 @@ export function CoinStory({ feed, sum }) {
   const { t } = useTranslation("stats");
   const hasAside = useHasAside();
   const { today, hasLockedDays } = feed.view;
-  const renderItem = useCallback(({ item }) => <CoinDay entry={item} today={today} />, [today]);
 
   if (feed.entries.length === 0) {
     return (
@@ -34,5 +32,12 @@ export function CoinStory({ feed, sum }) {
       title={t(hasLockedDays ? "story.older" : "story.began")}
     />
   );
-  return <FeedList feed={feed} lead={lead} ending={ending} renderItem={renderItem} />;
+  return (
+    <FeedList
+      feed={feed}
+      lead={lead}
+      ending={ending}
+      renderDay={(entry) => <CoinDay entry={entry} today={today} />}
+    />
+  );
 }

@@ -5,6 +5,8 @@ import { useLayout } from "../../hooks/useLayout";
 import { Row } from "../ui";
 
 const ASIDE_WIDTH = 330;
+// An item and not a footer, which a fast scroll would reach while older days were still to mount.
+const END = "end";
 
 export function useHasAside() {
   const { isWide, isLargeText } = useLayout();
@@ -15,7 +17,7 @@ export function useHasAside() {
  * Days in a list that mounts only those near the screen and reads older ones as they come near.
  * `lead` sits beside the list where there is room, and else scrolls away above it.
  */
-export function FeedList({ feed, lead, ending, renderItem, listRef }) {
+export function FeedList({ feed, lead, ending, renderDay, listRef }) {
   const hasAside = useHasAside();
   return (
     <Row grow gap="xl" align="stretch">
@@ -28,11 +30,11 @@ export function FeedList({ feed, lead, ending, renderItem, listRef }) {
         ref={listRef}
         testID="feed"
         tabIndex={0}
-        data={feed.entries}
-        keyExtractor={dateOf}
-        renderItem={renderItem}
+        data={feed.hasMore ? feed.entries : [...feed.entries, END]}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (item === END ? ending : renderDay(item))}
         ListHeaderComponent={hasAside ? null : lead}
-        ListFooterComponent={feed.hasMore ? null : ending}
+
         onEndReached={feed.showMore}
         onEndReachedThreshold={4}
         initialNumToRender={3}
@@ -45,8 +47,8 @@ export function FeedList({ feed, lead, ending, renderItem, listRef }) {
   );
 }
 
-function dateOf(entry) {
-  return entry.day.date;
+function keyOf(item) {
+  return item === END ? END : item.day.date;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatDay } from "../../utils/format";
@@ -13,10 +13,6 @@ export function HistoryFeed({ feed, search }) {
   const { view } = feed;
   const listRef = useRef(null);
   const [openDay, setOpenDay] = useState(null);
-  const renderItem = useCallback(
-    ({ item }) => <HistoryDay entry={item} today={view.today} onOpen={setOpenDay} />,
-    [view.today],
-  );
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -29,7 +25,7 @@ export function HistoryFeed({ feed, search }) {
         listRef={listRef}
         lead={<HistoryFinder view={view} search={search} />}
         ending={<Ending feed={feed} filter={search.filter} />}
-        renderItem={renderItem}
+        renderDay={(entry) => <HistoryDay entry={entry} today={view.today} onOpen={setOpenDay} />}
       />
       {openDay && <DaySheet view={view} date={openDay} onChange={setOpenDay} />}
     </>

@@ -5,15 +5,17 @@ import { useTranslation } from "react-i18next";
 import { addDays, eachDay, weekdayOf } from "../../domain/days";
 import { cellOf } from "../../domain/stats/calendar";
 import { useLayout } from "../../hooks/useLayout";
-import { formatWeekday } from "../../utils/format";
+import { formatNumber, formatWeekday } from "../../utils/format";
+import { formatRate } from "../../utils/statsWords";
 import { DatedMark } from "../charts";
 import { Blank, Card, Column, ListGroup, ListRow, Row, Words } from "../ui";
+import { Figures } from "./Figures";
 import { Pair, Panel } from "./Panel";
 
 const AHEAD = { approval: "🪙", trophy: "🏆", week: "📈" };
 
 /** What Stats shows until there is something to count. */
-export function Starting({ stage, stats: { view, child }, tools }) {
+export function Starting({ stage, stats: { view, child, streak }, tools }) {
   const { t } = useTranslation("stats");
   const words = (part) => t(`starting.${stage}.${part}`, { name: child?.name });
 
@@ -22,8 +24,16 @@ export function Starting({ stage, stats: { view, child }, tools }) {
       ? { pathname: "/parent/routines/new", params: { childId: child.id } }
       : "/parent/children/new";
     const action = { label: words("action"), icon: Plus, onPress: () => router.push(href) };
+    const figures = child && [
+      { emoji: "✅", value: formatRate(null), label: t("figure.rate") },
+      { emoji: "🔥", value: formatNumber(streak.current), label: t("figure.streak") },
+    ];
     return (
-      <Blank pose="thinking" title={words("title")} message={words("message")} action={action} />
+      <>
+        <Blank pose="thinking" title={words("title")} message={words("message")} action={action} />
+        {figures && <Figures figures={figures} />}
+        {tools}
+      </>
     );
   }
 

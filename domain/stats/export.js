@@ -99,6 +99,8 @@ function rowsOf(child, tables, today, t) {
   const view = viewOf(timeline, { isPremium: true });
   const sources = { ...tables, trophies: datedTrophies(own("trophies"), family.timeZone) };
 
+  const [kinds, outcomes] = ["csv.kinds", "outcome"].map((key) => t(key, { returnObjects: true }));
+
   let balance = 0;
   return view.daysIn(view.shown).flatMap((day) =>
     linesOf(day, sources).map((line) => {
@@ -107,9 +109,9 @@ function rowsOf(child, tables, today, t) {
         ...line,
         date: day.date,
         child: child.name,
-        kind: t(`csv.kinds.${line.kind}`),
+        kind: kinds[line.kind],
         title: line.kind === "trophy" ? t("line.trophy", { count: line.threshold }) : line.title,
-        outcome: line.outcome && t(`outcome.${line.outcome}`),
+        outcome: outcomes[line.outcome],
         finishedAt: Number.isInteger(line.finishMinute)
           ? wallClock(day.date, line.finishMinute)
           : null,

@@ -9,14 +9,23 @@ export function overviewOf(view, span) {
   const isComparable = total.counted > 0 && before?.counted > 0 && !before.isCutShort;
   return {
     total,
-    parts: partsOf(view, span).map((part) => measure(view, part)),
+    parts: measureParts(view, span),
     before: isComparable ? before : null,
   };
 }
 
-/** A span with its tally. It `isLocked` when the plan hides all of it, `isCutShort` when only some. */
-export function measure(view, span) {
+export function measureParts(view, span, kind) {
   const days = view.daysIn(span);
+  let end = 0;
+  return partsOf(view, span, kind).map((part) => {
+    const start = end;
+    while (days[end]?.date <= part.to) end += 1;
+    return measure(view, part, days.slice(start, end));
+  });
+}
+
+/** A span with its tally. It `isLocked` when the plan hides all of it, `isCutShort` when only some. */
+export function measure(view, span, days = view.daysIn(span)) {
   const hasDays = days.length > 0;
   const hasLock = view.locksPartOf(span);
   const isCutShort = hasLock && hasDays;

@@ -1,22 +1,21 @@
 import { dayOf } from "../days.js";
 import { TROPHY_THRESHOLDS } from "../streaks.js";
-import { measure } from "./overview.js";
+import { measureParts } from "./overview.js";
 import { byRoutine } from "./routines.js";
-import { partsOf } from "./spans.js";
-import { tally } from "./tally.js";
+import { earnedOn, tally } from "./tally.js";
 
 /** Totals and bests over every day shown. A best is null until there is one. */
 export function recordsOf(view) {
   const days = view.daysIn(view.shown);
-  const tallied = (kind) => partsOf(view, view.shown, kind).map((part) => measure(view, part));
+
   return {
     total: tally(days),
     dayCount: days.length,
-    bestWeek: bestBy("done", tallied("week")),
-    bestMonth: bestBy("done", tallied("month")),
+    bestWeek: bestBy("done", measureParts(view, view.shown, "week")),
+    bestMonth: bestBy("done", measureParts(view, view.shown, "month")),
     bestCoinDay: bestBy(
       "earned",
-      days.map((day) => ({ from: day.date, to: day.date, ...tally([day]) })),
+      days.map((day) => ({ from: day.date, to: day.date, earned: earnedOn(day), percent: null })),
     ),
     mostDone: bestBy("done", byRoutine(days)),
   };
@@ -33,7 +32,7 @@ export function nextTrophyOf(streak, trophies) {
   const threshold = TROPHY_THRESHOLDS.find(
     (days) => !trophies.some((trophy) => trophy.threshold === days),
   );
-  return threshold ? { threshold, daysToGo: threshold - streak.current } : null;
+  return threshold ? { threshold, daysToGo: Math.max(1, threshold - streak.current) } : null;
 }
 
 // By amount and not by rate, or a week of 1 of 1 would beat 20 of 21. A tie goes to the one with

@@ -11,7 +11,7 @@ export function tally(days) {
   for (const day of days) {
     if (day.state === "complete") sums.completeDays += 1;
     for (const { outcome } of day.routines) outcomes[outcome] += 1;
-    for (const run of day.runs) sums.earned += run.coins;
+    sums.earned += earnedOn(day);
     for (const move of day.moves) {
       if (move.kind === "adjustment") sums.adjusted += move.amount;
       else sums.spent -= effectOf(move);
@@ -19,6 +19,10 @@ export function tally(days) {
   }
   const { approved, missed, waiting, open } = outcomes;
   return { ...completion(approved, approved + missed), waiting, open, ...sums };
+}
+
+export function earnedOn(day) {
+  return day.runs.reduce((sum, run) => sum + run.coins, 0);
 }
 
 /** The completion of some of the days' `routines`. */

@@ -1,14 +1,21 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useState } from "react";
 
 import { useListed } from "../useRecords";
 
-/** The child that the address names, or else the first. A family with no children has none. */
+/** The child that a link asked for, or the one chosen since, or else the first, if there is any. */
 export function useChosenChild() {
-  const { childId } = useLocalSearchParams();
+  const { childId: linkedId } = useLocalSearchParams();
+  const navigation = useNavigation();
   const everyone = useListed("children");
-  return { everyone, child: everyone.find(({ id }) => id === childId) ?? everyone[0], choose };
-}
+  // Not kept in the address, since changing that renders every navigator again.
+  const [chosenId, setChosenId] = useState(null);
 
-function choose(childId) {
-  router.setParams({ childId });
+  function choose(childId) {
+    setChosenId(childId);
+    if (linkedId) navigation.setParams({ childId: undefined });
+  }
+
+  const child = everyone.find(({ id }) => id === (linkedId ?? chosenId)) ?? everyone[0];
+  return { everyone, child, choose };
 }

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { useOpenFamily } from "../../context/FamilyContext";
+import { motion } from "../../design";
 import { familyAsCsv, familyAsJson } from "../../domain/stats/export";
 import { shareFile } from "../../services/shareFile";
 
@@ -15,7 +16,9 @@ export function useExport(onSuccess) {
   const { t } = useTranslation("stats");
   const { store, now } = useOpenFamily();
 
-  function exportAs(format) {
+  async function exportAs(format) {
+    // Years of rows hold the thread for a moment, so the sheet first gets to say that it is busy.
+    await new Promise((resolve) => setTimeout(resolve, motion.instant));
     const { tables, today } = store.getState();
     const { write, ...type } = FORMATS[format];
     const text = write(tables, { today, now: now(), t });

@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from "@jest/globals";
 
 import { EVERY_WEEKDAY } from "../../../domain/days.js";
 import { calendarOf } from "../../../domain/stats/calendar.js";
+import { feedOf } from "../../../domain/stats/feed.js";
 import { linesOf } from "../../../domain/stats/lines.js";
 import { byRoutine } from "../../../domain/stats/routines.js";
 import { createMemoryFamily } from "../../../test/memoryFamily.js";
@@ -132,4 +133,11 @@ test("a run counts the coins the child saw, whatever the routine pays now", asyn
 
   const { overview } = statsOf(family, ava);
   expect([4, 12].map((day) => overview("week", january(day)).total.earned)).toEqual([15, 0]);
+});
+
+test("a run done a day early counts on its own day, and the coins still add up", async () => {
+  await family.complete(await family.addRoutine(ava), ava, january(5));
+  const { view, sources, overview } = statsOf(family, ava);
+  expect(overview("all").total).toMatchObject({ done: 1, counted: 1, earned: 5 });
+  expect(feedOf(view, sources).entries.map(({ balance }) => balance)).toEqual([5, 0]);
 });
