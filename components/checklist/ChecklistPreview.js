@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { ChildTheme, themedStyles } from "../../context/ThemeContext";
-import { radius, space } from "../../design";
+import { radius, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatDuration } from "../../utils/format";
 import { Column, Emoji, Pill, Row, Words } from "../ui";
@@ -58,7 +58,8 @@ function Rehearsal({ title, icon, coinValue, steps }) {
 }
 
 function Duration({ seconds }) {
-  return <Pill size="large" emoji="⏱️" label={formatDuration(seconds)} />;
+  const styles = useStyles();
+  return <Pill style={styles.duration} size="large" emoji="⏱️" label={formatDuration(seconds)} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -76,5 +77,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.child,
     backgroundColor: colors.accentSoft,
   },
+  duration: { minHeight: sizes.childTarget },
   steps: { padding: space.sm, paddingTop: space.md },
 }));
