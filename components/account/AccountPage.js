@@ -28,6 +28,7 @@ export function AccountPage({ pose = "waving", title, message, children, ...page
           style={[
             styles.column,
             hasScene && isLandscape && styles.centred,
+            isShort && styles.broad,
             isSplit && styles.split,
           ]}
         >
@@ -69,7 +70,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xxl,
     paddingBottom: space.huge,
   },
-  split: { flexDirection: "row", gap: space.xxxl, maxWidth: sizes.form },
+  broad: { maxWidth: sizes.form },
+  split: { flexDirection: "row", gap: space.xxxl },
   aside: { width: "40%" },
   overTitle: { marginBottom: space.md },
   disc: {

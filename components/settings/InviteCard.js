@@ -7,6 +7,7 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { useMomentFormat } from "../../hooks/settings/useMomentFormat";
 import { useInvite } from "../../hooks/settings/useParents";
+import { useLayout } from "../../hooks/useLayout";
 import { passOn } from "../../services/passOn";
 import { showToast } from "../../services/toast";
 import { RequestFailure } from "../account";
@@ -40,6 +41,7 @@ function Invite({ code, expiresAt }) {
   const { t } = useTranslation("settings", { keyPrefix: "invite" });
   const styles = useStyles();
   const formatMoment = useMomentFormat();
+  const { isLargeText } = useLayout();
   const isCopy = passOn?.way === "copy";
   const passing = useMutation({
     mutationFn: () => passOn.send(isCopy ? code : t("letter", { code })),
@@ -49,7 +51,13 @@ function Invite({ code, expiresAt }) {
   return (
     <>
       <Column role="status" gap="xs" style={styles.ticket}>
-        <Words selectable variant="title" center testID="invite-code" style={styles.code}>
+        <Words
+          selectable
+          variant={isLargeText ? "section" : "title"}
+          center
+          testID="invite-code"
+          style={!isLargeText && styles.code}
+        >
           {code}
         </Words>
         <Words variant="note" tone="coin" center>
