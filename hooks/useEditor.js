@@ -25,13 +25,19 @@ export function useEditor({ command, schema, record, blank, hasOtherEdits = fals
   const form = useSchemaForm(schema, pick(before ?? blank, fields));
   const exit = useGuardedExit(form.formState.isDirty || hasOtherEdits);
 
-  const save = form.handleSubmit(async (values) => {
+  async function sendChanges(values) {
     const changed = fields.filter((name) => !isEqual(values[name], before?.[name]));
     const isSaved = changed.length === 0 || (await send(command, { id, ...pick(values, changed) }));
     if (!isSaved) return;
     await onSaved?.({ id, ...values });
     exit.leave();
-  });
+  }
+
+  // handleSubmit renders every field twice, which is only worth it when there are errors to show.
+  function save() {
+    const { success, data } = schema.safeParse(form.getValues());
+    return success ? sendChanges(data) : form.handleSubmit(sendChanges)();
+  }
 
   return { id, isNew: !before, form, control: form.control, save, exit };
 }

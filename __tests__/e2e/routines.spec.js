@@ -75,6 +75,8 @@ test("a routine from scratch says what blocks Save, then saves every field", asy
   await button(page, /^Preview/).click();
   await expect(checkbox(sheet(page), "Play my song")).toBeVisible();
   await button(sheet(page), "Close").click();
+  await field(page, "Step 2").press("Enter");
+  await expect(field(page, "Step 3")).toBeEmpty();
   await button(page, "Save").click();
 
   await expect(button(dayOf(page), /^Piano, 5:15.PM, To do$/)).toBeVisible();

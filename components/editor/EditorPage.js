@@ -1,4 +1,4 @@
-import { useFormState } from "react-hook-form";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../services/navigation";
@@ -7,15 +7,21 @@ import { DiscardSheet } from "./DiscardSheet";
 
 export function EditorPage({ editor, children, ...page }) {
   return (
-    <Page onClose={() => goBack()} actions={<SaveButton editor={editor} />} {...page}>
+    <Page onClose={() => goBack()} actions={<SaveButton save={editor.save} />} {...page}>
       {children}
       <DiscardSheet exit={editor.exit} />
     </Page>
   );
 }
 
-function SaveButton({ editor: { control, save } }) {
+function SaveButton({ save }) {
   const { t } = useTranslation();
-  const { isSubmitting } = useFormState({ control });
-  return <Button label={t("save")} busy={isSubmitting} onPress={() => save()} />;
+  const [isSaving, setSaving] = useState(false);
+
+  function press() {
+    setSaving(true);
+    return save().finally(() => setSaving(false));
+  }
+
+  return <Button label={t("save")} busy={isSaving} onPress={press} />;
 }

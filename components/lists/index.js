@@ -1,1 +1,2 @@
+export { AfterFirstPaint } from "./AfterFirstPaint";
 export { ShowMore } from "./ShowMore";

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useAnimatedRef } from "react-native-reanimated";
@@ -5,6 +6,7 @@ import { useAnimatedRef } from "react-native-reanimated";
 import { useRoutineEditor } from "../../hooks/routines/useRoutineEditor";
 import { EditorPage } from "../editor";
 import { Field } from "../fields";
+import { AfterFirstPaint } from "../lists";
 import { DeleteRoutineButton } from "../routines";
 import { Column, DoubleTapGuard, Grid, ListGroup, Toggle } from "../ui";
 import { PreviewRow } from "./PreviewRow";
@@ -12,8 +14,13 @@ import { RoutineFields } from "./RoutineFields";
 import { SaveBlockers } from "./SaveBlockers";
 import { StepsField } from "./StepsField";
 
-/** Edits `routine`, or makes a new one from `draft`. */
-export function RoutineEditor({ routine, draft }) {
+/** Edits `routine` as it was when opened, or makes a new one from `draft`. */
+export const RoutineEditor = memo(
+  Editor,
+  (before, after) => before.routine?.id === after.routine?.id,
+);
+
+function Editor({ routine, draft }) {
   const { t } = useTranslation("routines");
   const editor = useRoutineEditor({ routine, draft });
   const scrollRef = useAnimatedRef();
@@ -31,20 +38,22 @@ export function RoutineEditor({ routine, draft }) {
       >
         <Grid minWidth={360} maxColumns={2} gap="xl">
           <RoutineFields control={control} onTitleTyped={editor.suggestIcon} />
-          <Column gap="xl">
-            <StepsField form={form} scrollRef={scrollRef} />
-            <ListGroup>
-              <PreviewRow form={form} />
-              <Field
-                control={control}
-                name="active"
-                as={Toggle}
-                label={t("editor.active")}
-                hint={t("editor.activeHint")}
-              />
-            </ListGroup>
-            {routine && <DeleteRoutineButton routine={routine} onDelete={editor.remove} />}
-          </Column>
+          <AfterFirstPaint>
+            <Column gap="xl">
+              <StepsField form={form} scrollRef={scrollRef} />
+              <ListGroup>
+                <PreviewRow form={form} />
+                <Field
+                  control={control}
+                  name="active"
+                  as={Toggle}
+                  label={t("editor.active")}
+                  hint={t("editor.activeHint")}
+                />
+              </ListGroup>
+              {routine && <DeleteRoutineButton routine={routine} onDelete={editor.remove} />}
+            </Column>
+          </AfterFirstPaint>
         </Grid>
       </EditorPage>
       {editor.isNew && <DoubleTapGuard />}

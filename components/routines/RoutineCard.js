@@ -1,5 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Lock from "lucide-react-native/icons/lock";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListed } from "../../hooks/useRecords";
@@ -9,7 +10,7 @@ import { RoutineRow } from "./RoutineRow";
 
 const MOST_FACES = 3;
 
-export function RoutineCard({ routine, isReadOnly, actions }) {
+export const RoutineCard = memo(function RoutineCard({ routine, isReadOnly, actions }) {
   const { t } = useTranslation("routines");
   const everyone = useListed("children");
   const children = everyone.filter(({ id }) => routine.childIds.includes(id));
@@ -21,13 +22,13 @@ export function RoutineCard({ routine, isReadOnly, actions }) {
       <RoutineRow
         large
         routine={routine}
-        onPress={() => actions.edit(routine)}
+        onPress={() => actions.edit(routine.id)}
         {...(isReadOnly && { trailing: <Pill icon={Lock} label={t("readOnly")} tone="muted" /> })}
         action={
           <RoundButton
             icon={Ellipsis}
             label={t("more", { title: routine.title })}
-            onPress={() => actions.openMenu(routine)}
+            onPress={() => actions.openMenu(routine.id)}
           />
         }
       />
@@ -35,11 +36,11 @@ export function RoutineCard({ routine, isReadOnly, actions }) {
         leading={children.length > 0 && <Faces of={children} />}
         label={t(routine.active ? "onFor" : "offFor", { who })}
         value={routine.active}
-        onChange={(active) => actions.setActive(routine, active)}
+        onChange={(active) => actions.setActive(routine.id, active)}
       />
     </ListGroup>
   );
-}
+});
 
 function Faces({ of }) {
   return (

@@ -6,11 +6,10 @@ import { ROUTINE_TEMPLATES } from "../../constants/routineTemplates";
 import { space } from "../../design";
 import { goBack } from "../../services/navigation";
 import { routineFromTemplate } from "../../utils/routines";
+import { AfterFirstPaint } from "../lists";
 import { Button, Card, Column, Grid, Page, SectionHeading, Words } from "../ui";
 import { RoutineRow } from "./RoutineRow";
 import { StepStrip } from "./StepStrip";
-
-const AGES = ["younger", "older"];
 
 export function TemplateGallery({ onChoose }) {
   const { t } = useTranslation("routines");
@@ -25,19 +24,28 @@ export function TemplateGallery({ onChoose }) {
           onPress={() => onChoose("blank")}
         />
       </Grid>
-      {AGES.map((age) => (
-        <Column key={age}>
-          <SectionHeading title={t(`templates.ages.${age}`)} />
-          <Grid minWidth={300}>
-            {Object.keys(ROUTINE_TEMPLATES)
-              .filter((name) => ROUTINE_TEMPLATES[name].age === age)
-              .map((name) => (
-                <TemplateCard key={name} name={name} onPress={() => onChoose(name)} />
-              ))}
-          </Grid>
-        </Column>
-      ))}
+      <AgeGroup age="younger" onChoose={onChoose} />
+      <AfterFirstPaint>
+        <AgeGroup age="older" onChoose={onChoose} />
+      </AfterFirstPaint>
     </Page>
+  );
+}
+
+function AgeGroup({ age, onChoose }) {
+  const { t } = useTranslation("routines");
+  const names = Object.keys(ROUTINE_TEMPLATES).filter(
+    (name) => ROUTINE_TEMPLATES[name].age === age,
+  );
+  return (
+    <Column>
+      <SectionHeading title={t(`templates.ages.${age}`)} />
+      <Grid minWidth={300}>
+        {names.map((name) => (
+          <TemplateCard key={name} name={name} onPress={() => onChoose(name)} />
+        ))}
+      </Grid>
+    </Column>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { useQuickStart } from "../../hooks/today/useQuickStart";
 import { useListed } from "../../hooks/useRecords";
 import { NoChildren } from "../children";
@@ -5,9 +7,12 @@ import { Column, Grid } from "../ui";
 import { ChildDay } from "./ChildDay";
 import { QuickStart } from "./QuickStart";
 
+const IN_FIRST_PAINT = 2;
+
 export function ChildDays() {
   const children = useListed("children");
   const guide = useQuickStart();
+  const shownCount = useDeferredValue(Infinity, IN_FIRST_PAINT);
   if (children.length === 0) return <NoChildren />;
   return (
     <Grid minWidth={330} maxColumns={guide.next || children.length > 1 ? 2 : 1}>
@@ -16,7 +21,7 @@ export function ChildDays() {
           <QuickStart {...guide} />
         </Column>
       )}
-      {children.map((child) => (
+      {children.slice(0, shownCount).map((child) => (
         <Column key={child.id}>
           <ChildDay child={child} />
         </Column>

@@ -13,11 +13,20 @@ export function useRoutineEditor({ routine, draft }) {
     record: routine,
     blank: draft,
   });
-  const lastTitle = useRef((routine ?? draft).title);
+  const start = routine ?? draft;
+  const lastTitle = useRef(start.title);
   const { id, form, exit } = editor;
 
   return {
     ...editor,
+
+    // Return after the last step leaves an empty row, which is not worth an error.
+    save() {
+      const isWanted = (step) => step.label !== "" || start.steps.some((old) => old.id === step.id);
+      const steps = form.getValues("steps");
+      if (steps.length > 1 && !isWanted(steps.at(-1))) form.setValue("steps", steps.slice(0, -1));
+      return editor.save();
+    },
 
     suggestIcon(title) {
       form.setValue("icon", iconAfterTyping(form.getValues("icon"), lastTitle.current, title));

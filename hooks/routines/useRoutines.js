@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { byStartTime } from "../../domain/routines";
 import { useCommand } from "../useCommand";
@@ -13,24 +13,33 @@ export function useRoutines() {
   const addRoutine = useAddRoutine();
   const send = useCommand();
   const [menuId, setMenuId] = useState(null);
+  const routine = routines.find(({ id }) => id === menuId);
 
-  const closing = (act) => (routine) => {
+  const cardActions = useMemo(
+    () => ({
+      edit: (id) => router.push(`/parent/routines/${id}`),
+      openMenu: setMenuId,
+      setActive: (id, active) => send("routine.save", { id, active }),
+    }),
+    [send],
+  );
+
+  const closing = (act) => () => {
     setMenuId(null);
-    act(routine);
+    act?.(menuId);
   };
 
   return {
     routines: [...routines].sort(byStartTime),
-    menuRoutine: routines.find(({ id }) => id === menuId),
     isReadOnly,
-    actions: {
-      add: () => addRoutine(),
-      openMenu: ({ id }) => setMenuId(id),
-      closeMenu: () => setMenuId(null),
-      setActive: ({ id }, active) => send("routine.save", { id, active }),
-      edit: closing(({ id }) => router.push(`/parent/routines/${id}`)),
-      duplicate: closing(({ id }) => addRoutine({ copy: id })),
-      remove: closing(({ id }) => send("routine.delete", { id })),
+    addRoutine: () => addRoutine(),
+    cardActions,
+    menu: routine && {
+      routine,
+      onClose: closing(),
+      onEdit: closing(cardActions.edit),
+      onDuplicate: closing((id) => addRoutine({ copy: id })),
+      onDelete: closing((id) => send("routine.delete", { id })),
     },
   };
 }

@@ -10,8 +10,8 @@ import { goBack } from "../../../services/navigation";
 
 export default function RoutinesScreen() {
   const { t } = useTranslation("routines");
-  const { routines, menuRoutine, isReadOnly, actions } = useRoutines();
-  const add = { icon: Plus, label: t("addRoutine"), onPress: actions.add };
+  const { routines, isReadOnly, addRoutine, cardActions, menu } = useRoutines();
+  const add = { icon: Plus, label: t("addRoutine"), onPress: addRoutine };
 
   return (
     <Page
@@ -30,11 +30,11 @@ export default function RoutinesScreen() {
             key={routine.id}
             routine={routine}
             isReadOnly={isReadOnly(routine.id)}
-            actions={actions}
+            actions={cardActions}
           />
         ))}
       </ShowMore>
-      {menuRoutine && <RoutineMenu routine={menuRoutine} actions={actions} />}
+      {menu && <RoutineMenu {...menu} />}
     </Page>
   );
 }
