@@ -6,6 +6,15 @@ import sharp from "sharp";
 import { LIMITS } from "../../domain/limits.js";
 import { apiClient, newCoParent, newFamily } from "../../test/apiClient.js";
 import { serverForTests } from "../../test/serverForTests.js";
+import {
+  ORIENTATIONS,
+  photoTakenIn,
+  plainImage,
+  quarteredPhoto,
+  quarteredSvg,
+  QUARTERS,
+  quartersOf,
+} from "../../test/testPhotos.js";
 
 const server = serverForTests();
 let family;
@@ -16,53 +25,18 @@ beforeEach(async () => {
   puzzle = await family.addPuzzle();
 });
 
-const CORNERS = ["#f00", "#0f0", "#00f", "#ff0"];
-
-function svg(width, height, colors = CORNERS, columns = 2) {
-  const cells = colors.map(
-    (fill, i) =>
-      `<rect x="${i % columns}" y="${Math.floor(i / columns)}" width="1" height="1" fill="${fill}"/>`,
-  );
-  const viewBox = `0 0 ${columns} ${colors.length / columns}`;
-  return Buffer.from(
-    `<svg width="${width}" height="${height}" viewBox="${viewBox}" preserveAspectRatio="none">${cells.join("")}</svg>`,
-  );
-}
-
-const photo = () => sharp(svg(300, 200)).jpeg().toBuffer();
-const blank = (width, height, background) =>
-  sharp({ create: { width, height, channels: 4, background } });
-
 async function store(bytes) {
   const { body } = await family.upload(puzzle.id, await bytes);
   return (await family.get(body.imagePath)).body;
 }
 
-async function cornersOf(jpeg) {
-  const pixels = await sharp(jpeg).resize(2, 2).raw().toBuffer();
-  const digits = [...pixels].map((channel) => (channel > 127 ? "f" : "0")).join("");
-  return digits.match(/.../g).map((color) => `#${color}`);
-}
-
-// How a camera stores an upright scene under each EXIF orientation: mirrored, then turned.
-test.each([
-  [1, false, 0],
-  [2, true, 0],
-  [3, false, 180],
-  [4, true, 180],
-  [5, true, 270],
-  [6, false, 270],
-  [7, true, 90],
-  [8, false, 90],
-])("a photo in orientation %i comes out upright", async (orientation, mirrored, angle) => {
-  const scene = await sharp(svg(300, 200)).flop(mirrored).toBuffer();
-  const taken = sharp(scene).rotate(angle).withMetadata({ orientation }).jpeg().toBuffer();
-  expect(await cornersOf(await store(taken))).toEqual(CORNERS);
+test.each(ORIENTATIONS)("a photo in orientation %i comes out upright", async (orientation) => {
+  expect(await quartersOf(await store(photoTakenIn(orientation)))).toEqual(QUARTERS);
 });
 
 test("no metadata survives, such as where the photo was taken", async () => {
   const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } };
-  const tagged = await sharp(svg(2000, 1500)).withExif(gps).jpeg().toBuffer();
+  const tagged = await sharp(quarteredSvg(2000, 1500)).withExif(gps).jpeg().toBuffer();
   expect((await sharp(tagged).metadata()).exif).toBeDefined();
 
   const stored = await sharp(await store(tagged)).metadata();
@@ -71,30 +45,35 @@ test("no metadata survives, such as where the photo was taken", async () => {
 });
 
 test.each([
-  ["the middle of a panorama", sharp(svg(6000, 400, CORNERS.slice(0, 3), 3)).webp(), 400, "#0f0"],
-  ["a single pixel", blank(1, 1, "#f00").png(), 1, "#f00"],
-  ["a transparent PNG, on white", blank(50, 80, "#0000").png(), 50, "#fff"],
+  [
+    "the middle of a panorama",
+    plainImage(400, 400, "#0f0").extend({ left: 2800, right: 2800, background: "#f00" }).webp(),
+    400,
+    "#0f0",
+  ],
+  ["a single pixel", plainImage(1, 1, "#f00").png(), 1, "#f00"],
+  ["a transparent PNG, on white", plainImage(50, 80, "#0000").png(), 50, "#fff"],
 ])("%s is stored", async (_, image, side, color) => {
   const stored = await store(image.toBuffer());
   expect(await sharp(stored).metadata()).toMatchObject({ width: side, height: side });
-  expect(await cornersOf(stored)).toEqual(Array(4).fill(color));
+  expect(await quartersOf(stored)).toEqual(Array(4).fill(color));
 });
 
 test.each([
   ["a text file named .jpg", () => "Dear diary", 400, "bad_image"],
   ["an empty file", () => "", 400, "bad_image"],
-  ["a cut-off JPEG", async () => (await photo()).subarray(0, -300), 400, "bad_image"],
+  ["a cut-off JPEG", async () => (await quarteredPhoto()).subarray(0, -300), 400, "bad_image"],
   [
     "a tall JPEG cut off below its middle",
-    async () => (await sharp(svg(200, 2000)).jpeg().toBuffer()).subarray(0, -200),
+    async () => (await sharp(quarteredSvg(200, 2000)).jpeg().toBuffer()).subarray(0, -200),
     400,
     "bad_image",
   ],
-  ["an SVG", () => svg(100, 100), 400, "bad_image"],
+  ["an SVG", () => quarteredSvg(100, 100), 400, "bad_image"],
   ["a file over 10 MB", () => Buffer.alloc(LIMITS.imageBytes + 1), 413, "image_too_large"],
   [
     "a picture over 50 megapixels",
-    () => blank(7100, 7100, "#000").jpeg({ optimiseCoding: false }).toBuffer(),
+    () => plainImage(7100, 7100, "#000").jpeg({ optimiseCoding: false }).toBuffer(),
     413,
     "image_too_large",
   ],
@@ -104,7 +83,7 @@ test.each([
 });
 
 test("a form without the image field, or cut short, is refused", async () => {
-  expect((await family.upload(puzzle.id, await photo(), "photo")).code).toBe("bad_image");
+  expect((await family.upload(puzzle.id, await quarteredPhoto(), "photo")).code).toBe("bad_image");
   const headers = { "Content-Type": "multipart/form-data; boundary=x" };
   const cut = await family.request(
     "POST",
@@ -116,25 +95,27 @@ test("a form without the image field, or cut short, is refused", async () => {
 });
 
 test("a picture is served to its own family only", async () => {
-  const { imagePath } = (await family.upload(puzzle.id, await photo())).body;
+  const { imagePath } = (await family.upload(puzzle.id, await quarteredPhoto())).body;
   const [coParent, stranger] = [await newCoParent(server, family), await newFamily(server)];
 
   expect(await coParent.records("puzzles")).toMatchObject([{ imagePath }]);
   expect((await coParent.get(imagePath)).headers.get("Content-Type")).toBe("image/jpeg");
   expect((await stranger.get(imagePath)).status).toBe(404);
   expect((await apiClient(server).get(imagePath)).status).toBe(401);
-  expect((await stranger.upload(puzzle.id, await photo())).status).toBe(404);
+  expect((await stranger.upload(puzzle.id, await quarteredPhoto())).status).toBe(404);
 });
 
 test("no file outlives its use", async () => {
   const files = () => readdir(path.join(server.mediaDir, family.familyId));
   await Promise.all(
-    [puzzle.id, puzzle.id, randomUUID()].map(async (id) => family.upload(id, await photo())),
+    [puzzle.id, puzzle.id, randomUUID()].map(async (id) =>
+      family.upload(id, await quarteredPhoto()),
+    ),
   );
   const [{ imagePath }] = await family.records("puzzles");
   expect(await files()).toEqual([path.basename(imagePath)]);
 
   await family.run("puzzle.delete", { id: puzzle.id });
-  expect((await family.upload(puzzle.id, await photo())).status).toBe(404);
+  expect((await family.upload(puzzle.id, await quarteredPhoto())).status).toBe(404);
   expect(await files()).toEqual([]);
 });
