@@ -86,7 +86,12 @@ test("25 pieces on a small phone: scrolling, a palm, a drop off the screen and a
   const second = await findPiece(page, puzzle, 1);
   await finger.drag(second.from, { ...second.to, y: second.to.y - second.cell * 0.6 });
   await expectAt(second.picture, second.from);
-  await mouseOf(page).drag(second.from, { x: 600, y: -200 });
+  const mouse = mouseOf(page);
+  const offScreen = { x: 600, y: -200 };
+  await mouse.down(second.from);
+  await mouse.moveTo(offScreen);
+  await expectAt(second.picture, offScreen);
+  await mouse.up();
   await expectAt(second.picture, second.from);
 
   // One stroke scrolls the tray, then turns and takes the piece.

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useDeferredValue, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,6 +18,8 @@ export function Table({ game, table, title, children }) {
   const chosenMoves = useRef(null);
   const { cut, loose, chosen, lastPlaced } = game;
   const { board, tray } = table.layout;
+  // The pieces beyond the tray's end follow the first paint.
+  const dealt = useDeferredValue(cut.pieces.length, tray.inView);
 
   function tryPlace(place) {
     chosenMoves.current.flyTo(placeOf(board, place));
@@ -53,7 +55,7 @@ export function Table({ game, table, title, children }) {
       >
         {children}
       </View>
-      {loose.map((index, position) => (
+      {loose.slice(0, dealt).map((index, position) => (
         <LoosePiece
           key={index}
           ref={index === chosen?.piece ? chosenMoves : null}

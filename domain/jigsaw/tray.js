@@ -21,7 +21,8 @@ export function layTray({ frame, isBeside, count, cell }) {
   function inLanes(lanes, shown) {
     const [pitch, laneDepth] = [length / shown, depth / lanes];
     const [width, height] = isBeside ? [laneDepth, pitch] : [pitch, laneDepth];
-    return { lanes, pitch, laneDepth, slotSize: { width, height }, room: Math.min(width, height) };
+    const [inView, room] = [lanes * Math.ceil(shown), Math.min(width, height)];
+    return { lanes, pitch, laneDepth, inView, room, slotSize: { width, height } };
   }
   const allShown = Array.from({ length: count }, (_, index) =>
     inLanes(index + 1, Math.ceil(count / (index + 1))),
