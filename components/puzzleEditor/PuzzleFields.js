@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { LIMITS, PIECE_COUNTS } from "../../domain/limits";
-import { Field, FieldFrame, Stepper, TextField } from "../fields";
+import { Field, FieldFrame, TextField } from "../fields";
+import { PriceField } from "../shop";
 import { Card, Row, Touchable, Words } from "../ui";
 
 export function PuzzleFields({ control, isCutFixed }) {
@@ -18,15 +19,7 @@ export function PuzzleFields({ control, isCutFixed }) {
         hint={isCutFixed && t("errors:reason.pieces_fixed")}
         disabled={isCutFixed}
       />
-      <Field
-        control={control}
-        name="price"
-        as={Stepper}
-        min={1}
-        max={LIMITS.price}
-        label={t("editor.price")}
-        hint={t("editor.priceHint")}
-      />
+      <Field control={control} name="price" as={PriceField} />
       <Field
         control={control}
         name="title"
