@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { useLayout } from "../../hooks/useLayout";
@@ -10,13 +11,15 @@ const WIDTH_FOR_TWO = 1000;
 export function TwoColumns({ children: [first, second] }) {
   const { width, fontScale } = useLayout();
   const isSideBySide = width >= WIDTH_FOR_TWO * fontScale;
+  // Stacked, the second starts below the fold, so the first paint need not wait for it.
+  const showsSecond = useDeferredValue(true, isSideBySide);
   return (
     <Column gap="xxl" style={isSideBySide && styles.sideBySide}>
       <Column gap="xxl" grow={isSideBySide}>
         {first}
       </Column>
       <Column gap="xxl" grow={isSideBySide}>
-        {second}
+        {showsSecond && second}
       </Column>
     </Column>
   );
