@@ -7,17 +7,9 @@ import { useFinish } from "../../hooks/checklist/useFinish";
 import { useLayout } from "../../hooks/useLayout";
 import { Coin } from "../art";
 import { Confetti } from "../celebrate";
-import {
-  Balance,
-  ChildFrame,
-  PictureRow,
-  Scene,
-  SwitchAvatar,
-  TapShield,
-  TickMark,
-} from "../child";
+import { Balance, ChildFrame, PictureRow, Scene, SwitchAvatar, TickMark } from "../child";
 import { PinCheck } from "../pin";
-import { Button, ChunkyButton, ChunkyCard, Column, Row, Sheet, Words } from "../ui";
+import { Button, ChunkyButton, ChunkyCard, Column, Row, Sheet, Words, DoubleTapGuard } from "../ui";
 import { ProudWren } from "./ProudWren";
 
 export function Finish({ checklist }) {
@@ -42,7 +34,7 @@ export function Finish({ checklist }) {
       overlay={
         <>
           {checklist.justFinished && <Confetti key={finish.isWaiting} />}
-          <TapShield />
+          <DoubleTapGuard />
         </>
       }
     >

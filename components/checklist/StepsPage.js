@@ -8,7 +8,7 @@ import { space } from "../../design";
 import { stepsLeft } from "../../domain/runs";
 import { useSteps } from "../../hooks/checklist/useSteps";
 import { useLayout } from "../../hooks/useLayout";
-import { BackButton, ChildBackdrop, SwitchAvatar, TapShield } from "../child";
+import { BackButton, ChildBackdrop, SwitchAvatar } from "../child";
 import { Column, Emoji, RoundButton, Row, Words } from "../ui";
 import { ProgressPath } from "./ProgressPath";
 import { useBandTitleSize } from "./useBandTitleSize";
@@ -16,11 +16,7 @@ import { useBandTitleSize } from "./useBandTitleSize";
 /** The frame that both modes share. The screen stays awake while it shows. */
 export function StepsPage({ checklist, children }) {
   useKeepAwake("checklist", { suppressDeactivateWarnings: true });
-  return (
-    <ChildBackdrop header={<Header checklist={checklist} />} overlay={<TapShield />}>
-      {children}
-    </ChildBackdrop>
-  );
+  return <ChildBackdrop header={<Header checklist={checklist} />}>{children}</ChildBackdrop>;
 }
 
 function Header({ checklist }) {

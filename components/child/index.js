@@ -8,7 +8,6 @@ export { PictureRow } from "./PictureRow";
 export { SayButton } from "./SayButton";
 export { Scene } from "./Scene";
 export { openPicker, SwitchAvatar } from "./SwitchAvatar";
-export { TapShield } from "./TapShield";
 export { TickMark } from "./TickMark";
 export { useChildColumn } from "./useChildColumn";
 export { WrenSays } from "./WrenSays";

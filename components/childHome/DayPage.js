@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { space } from "../../design";
 import { useTrophies } from "../../hooks/trophies/useTrophies";
 import { useLayout } from "../../hooks/useLayout";
-import { Balance, ChildFrame, openPicker, SwitchAvatar, TapShield, useChildColumn } from "../child";
+import { Balance, ChildFrame, openPicker, SwitchAvatar, useChildColumn } from "../child";
 import { StreakCard } from "../trophies";
 import { Column, RoundButton, Row, StreakPill, Words } from "../ui";
 import { PetWren } from "./PetWren";
@@ -81,7 +81,7 @@ export function DayPage({ name, partOfDay, streak, withWren, children }) {
   }
 
   return (
-    <ChildFrame inTabs header={header()} overlay={<TapShield />}>
+    <ChildFrame inTabs header={header()}>
       {isLargeText && (
         <Row wrap justify="space-between">
           {greeting}

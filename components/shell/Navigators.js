@@ -1,14 +1,16 @@
 import { Stack } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
+import { use } from "react";
 
+import { InFrontContext } from "../../context/InFrontContext";
 import { useLayout } from "../../hooks/useLayout";
-import { TabBar } from "../ui";
+import { DoubleTapGuard, TabBar } from "../ui";
 import { ScreenScope } from "./ScreenScope";
 
 /** A stack over a group of tabs. */
 export function FamilyStack() {
   return (
-    <Stack screenOptions={{ headerShown: false }} screenLayout={inOwnScope}>
+    <Stack screenOptions={{ headerShown: false }} screenLayout={stackScreen}>
       <Stack.Screen name="(tabs)" />
     </Stack>
   );
@@ -30,7 +32,7 @@ export function FamilyTabs({ tabs, Bar = TabBar }) {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
-      screenLayout={inOwnScope}
+      screenLayout={tabScreen}
       tabBar={renderBar}
     >
       {tabs.map(({ key }) => (
@@ -40,6 +42,20 @@ export function FamilyTabs({ tabs, Bar = TabBar }) {
   );
 }
 
-function inOwnScope({ children }) {
+function tabScreen({ children }) {
   return <ScreenScope>{children}</ScreenScope>;
+}
+
+function stackScreen({ children }) {
+  return (
+    <ScreenScope>
+      {children}
+      <GuardOnArrival />
+    </ScreenScope>
+  );
+}
+
+// A double tap on a card, Back or Save must not press what the next screen has in that place.
+function GuardOnArrival() {
+  return use(InFrontContext) ? <DoubleTapGuard /> : null;
 }

@@ -9,8 +9,8 @@ import { useLayout } from "../../hooks/useLayout";
 import { sayAloud } from "../../services/speech";
 import { Drawing, Wren } from "../art";
 import { Confetti, Moving } from "../celebrate";
-import { ChildFrame, Scene, TapShield } from "../child";
-import { Avatar, ChunkyButton, Words } from "../ui";
+import { ChildFrame, Scene } from "../child";
+import { Avatar, ChunkyButton, DoubleTapGuard, Words } from "../ui";
 import { Rosette } from "./Rosette";
 
 export function CeremonyStage({ child, threshold, onAccept }) {
@@ -43,7 +43,7 @@ export function CeremonyStage({ child, threshold, onAccept }) {
           overlay={
             <>
               <Confetti />
-              <TapShield />
+              <DoubleTapGuard />
             </>
           }
         >

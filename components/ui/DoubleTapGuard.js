@@ -10,5 +10,7 @@ export function DoubleTapGuard() {
     const timer = setTimeout(() => setUp(false), motion.slow);
     return () => clearTimeout(timer);
   }, []);
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isUp ? <View collapsable={false} style={styles.cover} /> : null;
 }
+
+const styles = StyleSheet.create({ cover: { position: "absolute", inset: 0, zIndex: 3 } });
