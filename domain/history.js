@@ -17,6 +17,10 @@ export function emptyHistory(childId, month) {
   return { id: historyIdOf(childId, month), childId, month, packed };
 }
 
+export function mentionsRoutine(record, routineId) {
+  return record.packed.ids.includes(routineId);
+}
+
 export function readRuns({ month, packed: { ids, runs } }) {
   return runs.map(([day, routine, status, stepCount, coins, finishMinute, left, until]) => ({
     date: dayIn(month, day),

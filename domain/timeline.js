@@ -1,5 +1,7 @@
 import { eachDay, earlier, monthOf, weekdayOf } from "./days.js";
-import { readMoves, readRuns } from "./history.js";
+import { covers } from "./daysOff.js";
+import { mentionsRoutine, readMoves, readRuns } from "./history.js";
+import { byStartTime } from "./routines.js";
 import { isHandedIn, isSentBack } from "./runs.js";
 import { periodNames, periodOn } from "./schedule.js";
 
@@ -16,15 +18,15 @@ const NOTHING_RECORDED = { runs: [], moves: [] };
  */
 export function buildTimeline({ childId, routines, daysOff, history, today }) {
   const months = new Map(history.map((record) => [record.month, record]));
-  const byStartTime = [...routines].sort(
-    (a, b) => a.startTime.localeCompare(b.startTime) || a.position - b.position,
-  );
+  const own = routines
+    .filter((routine) => wasEverTheirs(routine, childId, history))
+    .sort(byStartTime);
   const days = new Map();
 
   function dayAt(date) {
     if (!days.has(date)) {
       const recorded = recordedDays(months.get(monthOf(date)))?.get(date) ?? NOTHING_RECORDED;
-      days.set(date, deriveDay(date, recorded, { childId, routines: byStartTime, daysOff, today }));
+      days.set(date, deriveDay(date, recorded, { childId, routines: own, daysOff, today }));
     }
     return days.get(date);
   }
@@ -38,9 +40,16 @@ export function buildTimeline({ childId, routines, daysOff, history, today }) {
   };
 }
 
+function wasEverTheirs(routine, childId, history) {
+  return (
+    routine.periods.some((period) => period.childIds.includes(childId)) ||
+    history.some((record) => mentionsRoutine(record, routine.id))
+  );
+}
+
 function deriveDay(date, { runs, moves }, { childId, routines, daysOff, today }) {
   const weekday = weekdayOf(date);
-  const excuses = daysOff.filter(({ from, to }) => from <= date && date <= to);
+  const excuses = daysOff.filter((dayOff) => covers(dayOff, date));
   const isDayOff = excuses.some(({ routineId }) => !routineId);
   const counted = [];
   const excused = [];

@@ -1,4 +1,5 @@
 import { daysBetween, eachDay, minutesOf } from "../../domain/days.js";
+import { covers } from "../../domain/daysOff.js";
 import { pickOne } from "../../domain/random.js";
 import { isDue } from "../../domain/schedule.js";
 
@@ -15,9 +16,7 @@ export async function liveDays(family, { from, to, random, isSureDay = () => fal
   for (const date of eachDay(from, to)) {
     const practice = daysBetween(from, date) / daysBetween(from, to);
     for (const child of await family.list("children")) {
-      const isOff = daysOff.some(
-        (off) => off.childId === child.id && off.from <= date && date <= off.to,
-      );
+      const isOff = daysOff.some((off) => off.childId === child.id && covers(off, date));
       if (isOff) continue;
       for (const routine of routines.filter((one) => isDue(one, child.id, date))) {
         const isDone = isSureDay(child, date) || random() < 0.8 + 0.14 * practice;
