@@ -1,3 +1,4 @@
+import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -53,3 +54,7 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+// Numbers follow the device's locale, not the language of the words around them.
+const numbers = new Intl.NumberFormat(getLocales()[0].languageTag);
+i18n.services.formatter.add("number", (value) => numbers.format(value));

@@ -7,14 +7,14 @@ import { fonts, radius, sizes, space, textScale } from "../../design";
 // Safari on a phone zooms the page in on any input with smaller text.
 const INPUT_TEXT_SIZE = 16;
 
-export function InputBox({ error, children }) {
+export function InputBox({ error, style, children }) {
   const styles = useInputStyles();
   const [isFocused, setFocused] = useState(false);
   return (
     <View
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.wrong]}
+      style={[styles.box, style, isFocused && styles.focused, Boolean(error) && styles.wrong]}
     >
       {children}
     </View>

@@ -4,6 +4,7 @@ export { EmojiPicker } from "./EmojiPicker";
 export { Field } from "./Field";
 export { FieldFrame } from "./FieldFrame";
 export { Input } from "./Input";
+export { InputBox } from "./InputBox";
 export { DateField, TimeField } from "./MomentField";
 export { Stepper } from "./Stepper";
 export { TextField } from "./TextField";

@@ -11,7 +11,7 @@ import { radius, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { emojiName } from "../../utils/emoji";
 import { formatDuration } from "../../utils/format";
-import { EmojiPicker, FieldFrame } from "../fields";
+import { EmojiPicker, FieldFrame, InputBox } from "../fields";
 import { Emoji, Icon, Pill, Touchable } from "../ui";
 import { WrappingInput } from "./WrappingInput";
 
@@ -27,11 +27,10 @@ export const StepRow = memo(function StepRow({
 }) {
   const { t } = useTranslation("routines");
   const styles = useStyles();
-  const [isFocused, setFocused] = useState(false);
 
   return (
     <FieldFrame error={error}>
-      <View style={[styles.row, isFocused && styles.focused, error && styles.wrong]}>
+      <InputBox error={error} style={styles.row}>
         <Sortable.Handle>
           <View testID="step-handle" style={styles.target}>
             <Icon icon={GripVertical} tone="muted" />
@@ -50,11 +49,9 @@ export const StepRow = memo(function StepRow({
           autoFocus={isNew}
           onChangeText={(text) => actions.rename(id, text)}
           onSubmitEditing={() => actions.addAfter(id)}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
         />
         <StepOptions seconds={seconds} number={number} onPress={() => actions.open(id)} />
-      </View>
+      </InputBox>
     </FieldFrame>
   );
 });
@@ -110,21 +107,7 @@ function StepOptions({ seconds, number, onPress }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  focused: {
-    borderColor: colors.accent,
-    outlineColor: colors.accent,
-    outlineStyle: "solid",
-    outlineWidth: 1,
-  },
-  wrong: { borderColor: colors.danger, outlineColor: colors.danger },
+  row: { borderRadius: radius.lg, borderColor: colors.hairline },
   target: {
     alignItems: "center",
     justifyContent: "center",

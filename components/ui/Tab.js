@@ -3,27 +3,23 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, sizes, space } from "../../design";
-import { useLayout } from "../../hooks/useLayout";
 import { formatNumber } from "../../utils/format";
 import { Emoji } from "./Emoji";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Words } from "./Words";
 
-const BADGE_SIZE = 18;
-
 export function Tab({ label, icon, emoji, badge, selected = false, onPress, shape, pictureOnly }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useLayout();
   const isRail = shape === "rail";
   const selectedTone = emoji ? "text" : "accent";
   const tone = selected ? selectedTone : "muted";
   const marksIconOnly = shape === "bar" && !emoji;
 
   const count = badge > 0 && (
-    <View style={[styles.badge, { minWidth: BADGE_SIZE * fontScale }, !isRail && styles.perched]}>
-      <Words variant="caption" tone="onDanger" center>
+    <View style={[styles.badge, !isRail && styles.perched]}>
+      <Words variant="caption" tone="onDanger" center allowFontScaling={false} style={styles.count}>
         {formatNumber(badge)}
       </Words>
     </View>
@@ -74,10 +70,13 @@ const useStyles = themedStyles((colors) => ({
   halo: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.lg },
   selected: { backgroundColor: colors.accentSoft },
   badge: {
+    minWidth: 18,
     paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: radius.pill,
     backgroundColor: colors.danger,
   },
+  // Part of the icon, which does not grow with the text either.
+  count: { fontSize: 12, lineHeight: 16 },
   perched: { position: "absolute", top: -2, start: "58%" },
 }));
