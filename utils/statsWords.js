@@ -1,5 +1,6 @@
 import { addDays, dayNumberOf, daysBetween, earlier, weekdayOf } from "../domain/days";
 import { yearOf } from "../domain/stats/spans";
+import { completionOf } from "../domain/stats/tally";
 import { i18n } from "../locales";
 import { formatDay, formatMonth, formatPercent, formatRelativeDay, formatWeekday } from "./format";
 
@@ -64,9 +65,17 @@ export function labelPart({ kind, from, to }, span) {
   return daysBetween(span.from, span.to) < TWO_YEARS ? formatMonth(from, "short") : null;
 }
 
-export function describeCell({ date, mark, day }, today) {
-  const count = day?.routines.length;
-  const done = day?.routines.filter(({ outcome }) => outcome === "approved").length;
-  const state = t(`day.state.${mark === "off" && day.isDayOff ? "dayOff" : mark}`, { done, count });
-  return { name: nameDay(date, today), state };
+export function describeCell(cell, today) {
+  const name = nameDay(cell.date, today);
+  const state = describeState(cell);
+  return { name, state, spoken: `${name}. ${state}` };
+}
+
+function describeState({ mark, day }) {
+  if (mark === "off" && day.isDayOff) return t("day.state.dayOff");
+  if (mark !== "some" && mark !== "open") return t(`day.state.${mark}`);
+  return t(`day.state.${mark}`, {
+    done: completionOf(day.routines).done,
+    count: day.routines.length,
+  });
 }

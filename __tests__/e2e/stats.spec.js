@@ -124,6 +124,7 @@ test("offline, a parent reads the month, settles days from the calendar and expo
   openDevice,
 }) => {
   const family = await createScriptedFamily(server, { premium: true });
+  await family.buy(family.ava, await family.addReward({ title: "Late night", price: 2 }));
   const page = await openDevice(family, "/parent/stats");
   await page.waitForFunction(() =>
     Object.keys(localStorage).some((key) => key.endsWith("cache.index")),
@@ -136,6 +137,8 @@ test("offline, a parent reads the month, settles days from the calendar and expo
   await button(page, /^Thursday, January 7/).click();
   await button(day, "Mark done: Morning").click();
   await expectToRead(day, "Morning Done · 3 of 3 steps +5");
+  await button(day, "Approve: Late night").click();
+  await expectToRead(day, "Late night Bought in the shop −2");
   await button(day, "Close").click();
 
   await stepBack(page);
@@ -159,15 +162,15 @@ test("offline, a parent reads the month, settles days from the calendar and expo
   expect(csv.name).toBe("pennywren-2027-01-07.csv");
   expect(parse(csv.text, { bom: true, columns: true }).at(-1)).toMatchObject({
     Title: "14-day trophy",
-    Balance: "282",
+    Balance: "280",
   });
   await page.reload();
   const json = await download(page, /JSON/);
-  expect(JSON.parse(json.text).children).toMatchObject([{ name: "Ava", coinBalance: 282 }]);
+  expect(JSON.parse(json.text).children).toMatchObject([{ name: "Ava", coinBalance: 280 }]);
   expect(json.text).not.toMatch(/pinHash|pictureSecret|wrappedKey/);
 
   await restoreApi(page);
   await expect
     .poll(() => family.get("children", family.ava.id))
-    .toMatchObject({ coinBalance: 282, currentStreak: 16 });
+    .toMatchObject({ coinBalance: 280, heldCoins: 0, currentStreak: 16 });
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
@@ -12,7 +11,6 @@ import { DatedMark } from "./DayMark";
 
 /** `weeks` are calendarOf's. The row that holds the day `framed` is picked out. */
 export function MonthGrid({ view, weeks, framed, onPick }) {
-  const { t } = useTranslation("stats");
   const styles = useStyles();
   const { isNarrow, isLargeText } = useLayout();
 
@@ -30,7 +28,7 @@ export function MonthGrid({ view, weeks, framed, onPick }) {
     return (
       <Touchable
         key={place}
-        label={t("day.spoken", describeCell(cell, view.today))}
+        label={describeCell(cell, view.today).spoken}
         onPress={() => onPick(cell)}
         style={styles.cell}
       >

@@ -23,11 +23,15 @@ export function useDayDetail({ childId, today }, day) {
     (off) => off.childId === childId && off.from === date && off.to === date,
   );
 
-  function actionFor({ id: routineId, kind, outcome }) {
-    const isMarkable = UNFINISHED.includes(outcome) && canMarkDone(date, today);
-    if (kind !== "routine" || (outcome !== "waiting" && !isMarkable)) return null;
-    const name = isMarkable ? "markDone" : "approve";
-    return { name, run: () => runActions[name]({ routineId, childId, date }) };
+  function actionFor({ id, outcome }) {
+    const onRun = (name) => ({
+      name,
+      run: () => runActions[name]({ routineId: id, childId, date }),
+    });
+    if (outcome === "waiting") return onRun("approve");
+    if (UNFINISHED.includes(outcome) && canMarkDone(date, today)) return onRun("markDone");
+    if (outcome !== "pending") return null;
+    return { name: "approve", run: () => send("purchase.fulfil", { purchaseId: id }) };
   }
 
   async function makeDayOff() {
