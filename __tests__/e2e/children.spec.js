@@ -104,4 +104,8 @@ test("days off cover everyone or one child, mend a streak, and can be removed", 
   await expect
     .poll(() => family.list("daysOff"))
     .toMatchObject([{ childId: ava.id, from: "2027-01-06", to: "2027-01-06", routineId: null }]);
+
+  await button(page, /^Open Leo's page/).click();
+  await button(page, /Stats$/).click();
+  await expect(page.getByRole("radio", { name: "Leo" })).toBeChecked();
 });

@@ -2,9 +2,11 @@ import { field } from "../../test/browser/account.js";
 import { button, enterPin, heading, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 import { checkbox, dayOf, sheet } from "../../test/browser/parent.js";
+import { fingersOf } from "../../test/browser/pointers.js";
 
 const stepLabels = (page) =>
   page.getByRole("textbox", { name: /^Step/ }).evaluateAll((all) => all.map(({ value }) => value));
+const middleOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 const question = (page) => heading(page, "Throw away your changes?");
 const card = (page, name) => page.getByRole("group", { name, exact: true });
 
@@ -14,20 +16,20 @@ async function openEditor(page) {
   await expect(field(page, "Step 1")).toBeVisible();
 }
 
-async function dragStep(page, from, to) {
+async function dragStep(page, pointer, from, to) {
   const handles = page.getByTestId("step-handle");
   await button(page, "Add a step").scrollIntoViewIfNeeded();
   await handles.nth(from).hover();
   const target = await handles.nth(to).boundingBox();
-  await page.mouse.down();
+  await pointer.down(middleOf(await handles.nth(from).boundingBox()));
   await expect
     .poll(async () => (await handles.nth(from).boundingBox()).height, "the step lifts")
     .toBeGreaterThan(target.height + 1);
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 12 });
+  await pointer.moveTo(middleOf(target));
   await expect
     .poll(async () => (await handles.nth(to).boundingBox()).y, "the others make room")
     .not.toBe(target.y);
-  await page.mouse.up();
+  await pointer.up();
 }
 
 test("a routine from scratch says what blocks Save, then saves every field", async ({
@@ -105,11 +107,12 @@ test("steps move by drag and without, and another parent's edit holds", async ({
 }) => {
   const { id, steps } = await family.addRoutine(await family.addChild());
   const [dress, eat, brush] = steps.map(({ label }) => label);
-  const page = await openDevice(family);
+  const page = await openDevice(family, "/", { hasTouch: true });
+  const [finger] = await fingersOf(page);
   await openEditor(page);
   await family.run("routine.save", { id, coinValue: 9 });
 
-  await dragStep(page, 0, 2);
+  await dragStep(page, finger, 0, 2);
   await expect.poll(() => stepLabels(page)).toEqual([eat, brush, dress]);
 
   await button(page, "Options for step 2").press("Enter");
