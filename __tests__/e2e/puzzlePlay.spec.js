@@ -102,23 +102,26 @@ test("25 pieces on a small phone: scrolling, a palm, a drop off the screen and a
 
   await resize(page, { width: 568, height: 320 });
   await expect(placedCount(page, 2)).toBeVisible();
-  const seen = new Set();
+  const reached = await page.evaluateHandle(collectPiecesInReach);
   await expect(async () => {
-    for (const name of await loosePieces(page).evaluateAll(namesInReach)) seen.add(name);
     await button(page, "More pieces").tap();
-    expect(seen.size).toBe(23);
+    expect(await reached.evaluate((names) => names.size)).toBe(23);
   }).toPass({ intervals: [100], timeout: 30_000 });
   expect(await page.evaluate(() => [scrollX, scrollY])).toEqual([0, 0]);
 });
 
-function namesInReach(slots) {
-  return slots
-    .filter((slot) => {
+// Every piece that, in any frame from now on, is wholly on screen at a size that a child can hit.
+function collectPiecesInReach() {
+  const names = new Set();
+  requestAnimationFrame(function look() {
+    for (const slot of document.querySelectorAll("[aria-label^='Piece for']")) {
       const { left, top, right, bottom, width, height } = slot.getBoundingClientRect();
       const margin = Math.min(left, top, innerWidth - right, innerHeight - bottom);
-      return margin >= 0 && Math.min(width, height) >= 56;
-    })
-    .map((slot) => slot.ariaLabel);
+      if (margin >= 0 && Math.min(width, height) >= 56) names.add(slot.ariaLabel);
+    }
+    requestAnimationFrame(look);
+  });
+  return names;
 }
 
 test("pieces are placed with no drag, a hint shows the way, and a sibling is two taps off", async ({

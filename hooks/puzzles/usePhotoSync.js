@@ -15,6 +15,7 @@ export function usePhotoSync() {
     queryFn: () => queue.work().then(() => null),
     // Only a query that has data lets a refetch cut its wait for the next retry short.
     initialData: null,
+    refetchOnMount: "always",
     retry: true,
     gcTime: 0,
     notifyOnChangeProps: [],
