@@ -1,13 +1,7 @@
 import { button, cutApi, heading, restoreApi } from "../../test/browser/actions.js";
 import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
-import {
-  addUnlockedPuzzle,
-  findPiece,
-  loosePieces,
-  middleOf,
-  placedCount,
-} from "../../test/browser/jigsaw.js";
+import { addUnlockedPuzzle, findPiece, middleOf, placedCount } from "../../test/browser/jigsaw.js";
 import { fingersOf, mouseOf } from "../../test/browser/pointers.js";
 import { resize } from "../../test/browser/tour.js";
 

@@ -37,7 +37,6 @@ export function Tools({ game, table }) {
       <RoundButton size="child" emoji="💡" label={t("play.hint")} onPress={game.hint} />
       {table.canScroll && (
         <RoundButton
-          repeatable
           size="child"
           tone="accent"
           icon={table.layout.tray.isBeside ? ChevronsDown : ChevronsRight}

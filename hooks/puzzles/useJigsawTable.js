@@ -46,7 +46,8 @@ export function useJigsawTable({ cut: { side }, loose, chosen }) {
 
     showMore() {
       const { length, pitch } = layout.tray;
-      const next = Math.min(scroll.get() + length - pitch / 2, furthest);
+      const firstCutShort = Math.floor((scroll.get() + length) / pitch);
+      const next = Math.min(firstCutShort * pitch, furthest);
       scroll.set(withTiming(scroll.get() > furthest - 1 ? 0 : next, GLIDE));
     },
   };
