@@ -1,4 +1,5 @@
 const STEPS = 6;
+const REST_MS = 100;
 
 export function mouseOf({ mouse }) {
   return pointer({
@@ -12,14 +13,19 @@ export function mouseOf({ mouse }) {
 export async function fingersOf(page) {
   const devtools = await page.context().newCDPSession(page);
   const touching = new Map();
-  const send = (type, touchPoints) =>
-    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const send = (type, touchPoints, timestamp) =>
+    devtools.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp });
   return [1, 2, 3].map((id) => {
     const touch = (type, point) => send(type, [...touching.set(id, { id, ...point }).values()]);
     return pointer({
       press: (point) => touch("touchStart", point),
       step: (point) => touch("touchMove", point),
-      lift: () => send("touchEnd", [touching.get(id)]).then(() => touching.delete(id)),
+      // Dated as after a rest. Chromium takes a moving lift as a fling, and spends the next tap
+      // on stopping it.
+      async lift() {
+        await send("touchEnd", [touching.get(id)], (Date.now() + REST_MS) / 1000);
+        touching.delete(id);
+      },
     });
   });
 }
