@@ -8,6 +8,6 @@ module.exports = {
   setupFiles: ["<rootDir>/test/deviceSetup.js"],
   // The icons come as .mjs files, which the preset leaves untransformed.
   transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
-  transformIgnorePatterns: [`${untransformed}(?!lucide-react-native)`, ...otherPatterns],
+  transformIgnorePatterns: [`${untransformed}(?!lucide-react-native|uuid)`, ...otherPatterns],
   testTimeout: 30_000,
 };

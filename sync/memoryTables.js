@@ -45,6 +45,8 @@ export function beginTransaction(base) {
     list,
     put,
     remove,
+    // A device keeps no tombstones. The server, which does, has the last word.
+    wasRemoved: () => false,
     addCoins,
     tables: () => tables,
   };

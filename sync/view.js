@@ -24,7 +24,6 @@ export async function withOutbox(confirmed, mutations, context) {
 
 export function withChanges(tables, { changes = {}, deleted = {} }) {
   const tx = beginTransaction(tables);
-  // Removals first: a child deleted and then saved again must not take their new records along.
   for (const table of TABLES) deleted[table]?.forEach((id) => tx.remove(table, id));
   for (const table of TABLES) changes[table]?.forEach((record) => tx.put(table, record));
   return tx.tables();

@@ -103,3 +103,33 @@ test("a routine that reaches the server days late makes no misses", async () => 
   const states = [WED, THU, FRI, SAT].map((day) => family.timeline(ava).dayAt(day).state);
   expect(states).toEqual(["off", "off", "off", "open"]);
 });
+
+test("a rejection that syncs days late still gives the child their second go", async () => {
+  const { family, ava, morning, completeOn } = await avasFamily();
+  await family.finish(morning, ava);
+  await completeOn(TUE, WED, THU);
+  const { id: runId } = await family.getRun(morning, ava, MON);
+  await family.run("run.reject", { runId, round: 0 }, { issuedAt: family.instantAt(MON, "20:00") });
+  expect(family.timeline(ava).dayAt(MON).state).toBe("open");
+});
+
+test("moving the family's time zone east cuts a day short without breaking the streak", async () => {
+  const { family, ava, completeOn } = await avasFamily();
+  await completeOn(MON, TUE);
+  family.setClock(WED, "14:00");
+  await family.run("family.update", { timeZone: "Australia/Sydney" });
+  expect((await family.get("children", ava.id)).currentStreak).toBe(2);
+  expect(await family.list("daysOff")).toMatchObject([{ from: WED, to: WED }]);
+});
+
+test("a day that turns complete at midnight earns its trophy on a recount", async () => {
+  const { family, ava, completeOn, trophies } = await avasFamily();
+  await completeOn(MON, TUE);
+  family.setClock(WED);
+  await family.addRoutine(ava, { title: "Added too late for today" });
+  await completeOn(WED);
+  expect(await trophies()).toEqual([]);
+  family.setClock(THU);
+  await family.run("child.recount", ava);
+  expect(await trophies()).toEqual([3]);
+});

@@ -70,15 +70,17 @@ describe.each(BOTH_STORES)("GET /sync, on %s", (_, options) => {
     }
   });
 
-  test("a record deleted and saved again is changed, not deleted", async () => {
+  test("a deleted child stays deleted, and drops out of a routine saved for them", async () => {
     const family = await newFamily(server);
     const { cursor } = await family.sync();
     await family.run("child.delete", { id: family.child.id });
-    await family.run("child.save", family.child);
+    const [savedAgain] = await family.send(family.mutation("child.save", family.child));
+    await family.run("routine.save", family.routine);
 
     const { changes, deleted } = await family.sync(cursor);
-    expect(changes.children).toMatchObject([family.child]);
-    expect(deleted.children ?? []).toEqual([]);
+    expect(savedAgain.status).toBe(404);
+    expect(changes.routines).toMatchObject([{ childIds: [] }]);
+    expect(deleted.children).toEqual([family.child.id]);
   });
 
   test("after 35 days a first load keeps only the runs and purchases that wait", async () => {

@@ -4,6 +4,7 @@ import { adjustmentSchema, childChoicesSchema, childSchema } from "../schemas/ch
 import { idOnly } from "../schemas/fields.js";
 import { historyOn } from "./helpers/coins.js";
 import { find, findListed, putWithinPlan, saveCommand } from "./helpers/records.js";
+import { refreshStreak } from "./helpers/streaks.js";
 
 const NEW_CHILD = {
   coinBalance: 0,
@@ -27,6 +28,7 @@ export const childCommands = {
   // Apart from `child.save`, so that a child's own choices never meet a plan's limit.
   "child.choose": { schema: childChoicesSchema, apply: choose },
   "child.delete": { schema: idOnly, apply: deleteChild },
+  "child.recount": { schema: idOnly, apply: recount },
   "coins.adjust": { schema: adjustmentSchema, apply: adjustCoins },
 };
 
@@ -34,6 +36,11 @@ async function choose(tx, { childId, ...choices }) {
   const child = await find(tx, "children", childId);
   if (choices.savingForRewardId) await findListed(tx, "rewards", choices.savingForRewardId);
   await tx.put("children", { ...child, ...choices });
+}
+
+async function recount(tx, { id }, context) {
+  await find(tx, "children", id);
+  await refreshStreak(tx, id, context.today, context);
 }
 
 async function deleteChild(tx, { id }) {

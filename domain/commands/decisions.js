@@ -26,7 +26,8 @@ async function reject(tx, { runId, round, note, stepIds }, context) {
     round: round + 1,
     note: note || null,
     redoStepIds: stepIds ?? [],
-    sentBackUntil: addDays(dayOf(context.issuedAt, context.family.timeZone), 1),
+    // From when it arrives: a child cannot act on a rejection that is still in a parent's outbox.
+    sentBackUntil: addDays(context.today, 1),
   };
   await settle(tx, sentBack, context);
 }

@@ -1,4 +1,4 @@
-import { dayOf } from "../days.js";
+import { addDays, dayOf, earlier } from "../days.js";
 import { Refusal } from "../refusal.js";
 import { familySchema, keyEnvelopeSchema, newKeySchema } from "../schemas/family.js";
 import { refreshStreak } from "./helpers/streaks.js";
@@ -15,9 +15,16 @@ async function updateFamily(tx, changes, context) {
 
   const today = dayOf(context.now, family.timeZone);
   if (today === context.today) return;
-  for (const child of await tx.list("children")) {
-    await refreshStreak(tx, child.id, today, { ...context, today });
+  for (const { id: childId } of await tx.list("children")) {
+    if (today > context.today) await excuseDayCutShort(tx, childId, addDays(today, -1), context);
+    await refreshStreak(tx, childId, earlier(today, context.today), { ...context, today });
   }
+}
+
+// Moving east ends the day early, and what was still to come on it is no miss.
+function excuseDayCutShort(tx, childId, to, { id: mutationId, today: from }) {
+  const id = mutationId.slice(0, 24) + childId.slice(24);
+  return tx.put("daysOff", { id, childId, from, to, routineId: null });
 }
 
 async function startKey(tx, { keyVersion, keyCheck }, { family }) {

@@ -36,6 +36,7 @@ const mutationSchema = z.object({ id: uuid, type: string(), issuedAt: instant })
  * `tx` holds one family's records:
  *   get(table, id), list(table, childId?), put(table, record)
  *   remove(table, id)  a child takes all of their records along
+ *   wasRemoved(table, id)  tells a deleted record from one that never was
  *   addCoins({ childId, amount, held, kind, sourceId, at })  the only way a balance changes
  */
 export async function runCommand(tx, mutation, { familyId, parentUid, now }) {

@@ -24,11 +24,7 @@ export const routineCommands = {
 };
 
 async function saveRoutine(tx, { record, before }, context) {
-  const children = await tx.list("children");
-  const childIds = record.childIds.filter((id) => children.some((child) => child.id === id));
-  if (childIds.length === 0 && record.childIds.length > 0) {
-    throw new Refusal("not_found", { table: "children" });
-  }
+  const childIds = await withoutDeletedChildren(tx, record.childIds);
   const routine = revised({ ...record, childIds }, context);
   await putWithinPlan(tx, "routines", { record: routine, before }, context);
   if (before && routine.steps !== before.steps) await recountTodaysSteps(tx, routine, context);
@@ -40,6 +36,14 @@ async function archiveRoutine(tx, { id }, context) {
   const routine = revised({ ...before, active: false, archivedAt: context.issuedAt }, context);
   await tx.put("routines", routine);
   await refreshStreaksAfter(tx, before, routine, context);
+}
+
+async function withoutDeletedChildren(tx, ids) {
+  const children = await tx.list("children");
+  const kept = ids.filter((id) => children.some((child) => child.id === id));
+  const namesStrangers = kept.length === 0 && ids[0] && !(await tx.wasRemoved("children", ids[0]));
+  if (namesStrangers) throw new Refusal("not_found", { table: "children" });
+  return kept;
 }
 
 // History notes which steps an unfinished run has left. Today's follow an edit; earlier days do not.

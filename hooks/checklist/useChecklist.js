@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
+import { NIL } from "uuid";
 
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { isHandedIn, runIdOf } from "../../domain/runs";
@@ -23,12 +24,12 @@ export function useChecklist() {
 
   // Fixed on opening, so that neither midnight nor a parent's edit takes it away half done.
   const opened = useMemo(() => {
-    const { tables, today } = family.store.getState();
+    const { tables, today, unsent } = family.store.getState();
     const key = { routineId, childId, date: date ?? today };
     const runId = runIdOf(key);
     const found = { routine: tables.routines.get(routineId), run: tables.runs.get(runId) };
     const isOffered = canOpenChecklist({ ...key, ...found, today });
-    return { key, runId, isOffered, routineRevision: found.routine?.revision };
+    return { key, runId, isOffered, routineRevision: revisionSeen(found.routine, unsent) };
   }, [family, routineId, childId, date]);
 
   const isFinished = useFamilyState((state) => isHandedIn(state.tables.runs.get(opened.runId)));
@@ -49,4 +50,9 @@ export function useChecklist() {
     }),
     [opened, child, routine, isFinished, justFinished, family, send, play],
   );
+}
+
+// An edit that is still unsent may land on top of another parent's, which this child has not seen.
+function revisionSeen(routine, unsent) {
+  return unsent.some(({ id }) => id === routine?.revision) ? NIL : routine?.revision;
 }

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import { useEffect } from "react";
 
 import { arrangeDay, comingNext, moodOf } from "../../domain/childDay";
 import { useChild } from "../useChild";
 import { useMinute } from "../useClock";
+import { useCommand } from "../useCommand";
 import { useFamily } from "../useRecords";
 import { useAgenda, useStreak, useTimeline } from "../useTimeline";
 
@@ -15,6 +17,13 @@ export function useChildDay() {
   const streak = useStreak(timeline);
   const { today } = timeline;
   const mood = moodOf(agenda, timeline.dayAt(today));
+
+  // A day can turn complete at midnight, with no command to award its trophy.
+  const send = useCommand();
+  const isAheadOfCount = streak.best > child.bestStreak;
+  useEffect(() => {
+    if (isAheadOfCount) send("child.recount", { id: child.id });
+  }, [isAheadOfCount, child.id, send]);
 
   return {
     ...arrangeDay(agenda, { today, now, timeZone }),

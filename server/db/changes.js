@@ -27,7 +27,7 @@ const CHANGES = `
     ${tableColumns((table) => `(head.table_versions -> '${table}')::integer > $2 AND version > $2`)},
     (
       SELECT json_object_agg(table_name, ids) FROM (
-        SELECT table_name, array_agg(DISTINCT id) AS ids FROM tombstones
+        SELECT table_name, array_agg(id) AS ids FROM tombstones
         WHERE family_id = $1 AND version > $2 GROUP BY table_name
       ) AS by_table
     ) AS tombstones
@@ -55,13 +55,7 @@ function toRecords(rows) {
 function toPull({ version, tombstones, ...tables }) {
   const changes = {};
   for (const table of TABLES) if (tables[table]) changes[table] = toRecords(tables[table]);
-
-  const deleted = {};
-  for (const [table, ids] of Object.entries(tombstones ?? {})) {
-    const savedAgain = new Set(changes[table]?.map((record) => record.id));
-    deleted[table] = ids.filter((id) => !savedAgain.has(id));
-  }
-  return { version, changes, deleted };
+  return { version, changes, deleted: tombstones ?? {} };
 }
 
 /** Everything after `version`, or a first load when that is null. */

@@ -10,8 +10,7 @@ export function familyRecords({ query, familyId, version, changed, known }) {
     changed.add("tombstones");
     return query(
       `INSERT INTO tombstones (family_id, version, table_name, id)
-       SELECT $1, $3, $4, id FROM (${TABLE_SQL[table].select} AND ${condition}) AS removed
-       ON CONFLICT DO NOTHING`,
+       SELECT $1, $3, $4, id FROM (${TABLE_SQL[table].select} AND ${condition}) AS removed`,
       [familyId, id, version, table],
     );
   }
@@ -48,6 +47,14 @@ export function familyRecords({ query, familyId, version, changed, known }) {
       await leaveTombstones(table, "id = $2", id);
       await query(TABLE_SQL[table].remove, [familyId, id]);
       known.clear();
+    },
+
+    async wasRemoved(table, id) {
+      const found = await query(
+        "SELECT FROM tombstones WHERE family_id = $1 AND table_name = $2 AND id = $3",
+        [familyId, table, id],
+      );
+      return found.length > 0;
     },
 
     async addCoins({ childId, amount, held = 0, kind, sourceId, at }) {

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import multer from "multer";
-import { findListed } from "../../domain/commands/helpers/records.js";
+import { findListed, putWithinPlan } from "../../domain/commands/helpers/records.js";
 import { LIMITS } from "../../domain/limits.js";
 import { idOnly, parseInput } from "../../domain/schemas/fields.js";
 import { ApiError } from "../apiError.js";
@@ -17,7 +17,12 @@ function receiveImage(req, res, next) {
   });
 }
 
-export function imageRoutes({ store, media, inFamily }) {
+async function checkEditable(tx, puzzle, now) {
+  const family = await tx.get("families", puzzle.familyId);
+  await putWithinPlan(tx, "puzzles", { record: puzzle, before: puzzle }, { family, now });
+}
+
+export function imageRoutes({ store, media, clock, inFamily }) {
   const router = Router();
 
   router.post("/puzzles/:id/image", inFamily, receiveImage, async (req, res) => {
@@ -28,6 +33,8 @@ export function imageRoutes({ store, media, inFamily }) {
     // Written under the family's lock, so that no file arrives after its puzzle or family has gone.
     const { imagePath, replaced } = await store.withFamily(familyId, async (tx) => {
       const puzzle = await findListed(tx, "puzzles", id);
+      // A first photo may have waited offline, so only replacing one counts as an edit.
+      if (puzzle.imagePath) await checkEditable(tx, puzzle, clock.now().toISOString());
       const saved = await media.save(familyId, jpeg);
       await tx.put("puzzles", { ...puzzle, imagePath: saved });
       return { imagePath: saved, replaced: puzzle.imagePath };

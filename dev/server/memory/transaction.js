@@ -1,8 +1,11 @@
 import { beginTransaction } from "../../../sync/memoryTables.js";
 
 /** The device's own `tx`, with what only a server needs added. */
-export function beginFamilyTransaction(db, { id: familyId, tables, results }) {
-  const tx = { ...beginTransaction(tables) };
+export function beginFamilyTransaction(db, { id: familyId, tables, versions, results }) {
+  const tx = {};
+  const wasRemoved = (table, id) => versions[table].has(id) && !tx.get(table, id);
+  const goOnFrom = (savepoint) => Object.assign(tx, beginTransaction(savepoint), { wasRemoved });
+  goOnFrom(tables);
 
   function moveParent(uid, { from, to }) {
     const account = db.accounts.get(uid);
@@ -19,9 +22,9 @@ export function beginFamilyTransaction(db, { id: familyId, tables, results }) {
   return Object.assign(tx, {
     async atomically(work) {
       const savepoint = tx.tables();
-      Object.assign(tx, beginTransaction(savepoint));
+      goOnFrom(savepoint);
       return work().catch((error) => {
-        Object.assign(tx, beginTransaction(savepoint));
+        goOnFrom(savepoint);
         throw error;
       });
     },

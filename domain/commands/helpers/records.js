@@ -33,7 +33,8 @@ export function saveCommand({ table, fields, defaults, write }) {
       const before = await tx.get(table, input.id);
       const record = { ...(before ?? defaults(context, input)), ...input };
       const isWhole = Object.keys(fields.shape).every((name) => record[name] !== undefined);
-      if (!isWhole || !isListed(record)) throw new Refusal("not_found", { table });
+      const isDeleted = before ? !isListed(before) : await tx.wasRemoved(table, input.id);
+      if (!isWhole || isDeleted) throw new Refusal("not_found", { table });
       return write(tx, { record, before }, context);
     },
   };

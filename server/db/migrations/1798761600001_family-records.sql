@@ -220,8 +220,9 @@ CREATE TABLE tombstones (
   version integer NOT NULL,
   table_name text NOT NULL,
   id text COLLATE "C" NOT NULL,
-  PRIMARY KEY (family_id, version, table_name, id)
+  PRIMARY KEY (family_id, table_name, id)
 );
+CREATE INDEX ON tombstones (family_id, version);
 
 -- The result of every mutation, so that one sent again gets the same answer and changes nothing.
 CREATE TABLE mutations (
