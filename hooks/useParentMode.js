@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { useStore } from "zustand";
 
 import { useDevice } from "../context/DeviceContext";
+import { hideToast } from "../services/toast";
 
 const IDLE_MS = 5 * 60_000;
 const STEP_MS = 5000;
@@ -17,7 +18,7 @@ export function useEnterChildMode() {
   const { preferences } = useDevice();
   useFocusEffect(
     useCallback(() => {
-      if (!preferences.getState().isChildMode) preferences.save({ isChildMode: true });
+      if (!preferences.getState().isChildMode) lock(preferences);
     }, [preferences]),
   );
 }
@@ -29,7 +30,7 @@ export function useParentVisit() {
   useEffect(() => {
     function leaveIfIdle() {
       if (preferences.getState().isChildMode || !hasIdled(preferences.getState())) return;
-      preferences.save({ isChildMode: true });
+      lock(preferences);
       router.push("/who");
     }
     const timer = setInterval(leaveIfIdle, STEP_MS);
@@ -49,6 +50,12 @@ export function useParentVisit() {
       if (isWorthSaving) preferences.save({ parentActiveAt: Date.now() });
     },
   };
+}
+
+function lock(preferences) {
+  // A toast can hold a parent's Undo.
+  hideToast();
+  preferences.save({ isChildMode: true });
 }
 
 function hasIdled(state) {

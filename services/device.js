@@ -19,6 +19,10 @@ export async function openDevice({ send, keyValue, documents, secrets, newId, de
 
   async function onUserChange(user, endedBy) {
     const { family: left } = account.getState();
+    // Without its family there is no PIN, so a child would be left holding a parent's account.
+    const { isChildMode, deviceId } = preferences.getState();
+    if (left && user && !user.familyId && isChildMode) return session.signOut(deviceId);
+
     await left?.close();
     // A parent who was only signed out by the server comes back to their unsent changes.
     if (left && endedBy !== "session_ended") {

@@ -12,8 +12,9 @@ export async function openSession({ send, secrets, onUserChange }) {
     const isSame = isSameUser(next, current);
     current = next;
     if (next) await secrets.setItem(SECRET_NAME, JSON.stringify(next));
-    else await secrets.removeItem(SECRET_NAME);
     if (!isSame) await onUserChange(next?.user ?? null, endedBy);
+    // Last, so that a sign-out cut short never leaves a family's data behind with nobody to clear it.
+    if (!current) await secrets.removeItem(SECRET_NAME);
   }
 
   async function refresh(stale) {

@@ -1,9 +1,18 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 /** The file stays in the cache, since the receiving app may read it after the sheet has closed. */
 export async function shareFile({ name, text, mimeType, uti }) {
-  const file = new File(Paths.cache, name);
+  sharedFolder().create({ idempotent: true });
+  const file = new File(sharedFolder(), name);
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: uti });
+}
+
+export async function eraseSharedFiles() {
+  if (sharedFolder().exists) sharedFolder().delete();
+}
+
+function sharedFolder() {
+  return new Directory(Paths.cache, "shared");
 }

@@ -5,3 +5,6 @@ export async function shareFile({ name, text, mimeType }) {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+// A download belongs to the browser.
+export const eraseSharedFiles = null;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "@jest/globals";
 
+import { newCoParent } from "../../test/apiClient.js";
 import { createNodeDevice } from "../../test/nodeDevice.js";
 import { createServerFamily } from "../../test/serverFamily.js";
 import { serverForTests } from "../../test/serverForTests.js";
@@ -47,4 +48,17 @@ test("a forced sign-out keeps unsent changes, for that account alone", async () 
   expect((await other.get("families", other.familyId)).name).toBe("Test");
   expect((await family.get("families", family.familyId)).name).toBe("Renamed offline");
   expect((await device.disk.keyValue.getAllKeys()).join()).not.toContain("family.");
+});
+
+test("a device in child mode signs out when its parent is removed from the family", async () => {
+  const family = await createServerFamily(server);
+  const { accessToken, refreshToken, user } = await newCoParent(server, family.owner);
+  const session = { accessToken, refreshToken, user: { ...user, familyId: family.familyId } };
+  const tablet = await createNodeDevice(server, { session });
+  await tablet.preferences.save({ isChildMode: true });
+
+  await family.owner.delete(`/family/parents/${user.uid}`);
+  await expect(tablet.sync()).rejects.toMatchObject({ code: "no_family" });
+  expect(tablet.account.getState().user).toBeNull();
+  expect(await tablet.disk.secrets.getItem("session")).toBeNull();
 });

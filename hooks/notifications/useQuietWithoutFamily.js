@@ -2,8 +2,9 @@ import { useEffect } from "react";
 
 import { useUser } from "../../context/DeviceContext";
 import { useServices } from "../../context/ServicesContext";
+import { eraseSharedFiles } from "../../services/shareFile";
 
-/** However a family left this device, nothing that names its children may ring or stay on show. */
+/** However a family left this device, nothing that names its children may ring or stay behind. */
 export function useQuietWithoutFamily() {
   const { notifier, push } = useServices();
   const hasFamily = Boolean(useUser()?.familyId);
@@ -12,6 +13,11 @@ export function useQuietWithoutFamily() {
     if (hasFamily) return;
     // After a sign-out with no connection the server still has the token. What fails here is tried
     // again at the next start.
-    Promise.allSettled([notifier?.setPending([]), notifier?.dismissAll(), push?.unregister()]);
+    Promise.allSettled([
+      notifier?.setPending([]),
+      notifier?.dismissAll(),
+      push?.unregister(),
+      eraseSharedFiles?.(),
+    ]);
   }, [hasFamily, notifier, push]);
 }
