@@ -37,7 +37,8 @@ export default function RootLayout() {
         <Stack.Protected guard={hasFamily}>
           <Stack.Screen name="parent" />
           <Stack.Screen name="who" />
-          <Stack.Screen name="child/[childId]" />
+          {/* A sideways drag on a child's screen must not swipe it away. */}
+          <Stack.Screen name="child/[childId]" options={{ gestureEnabled: false }} />
         </Stack.Protected>
       </Stack>
       <FamilyTasks />

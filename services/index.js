@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 
 import { createNotifier } from "../notifications/notifier";
 import { createPushService } from "../notifications/push";
@@ -17,6 +18,9 @@ const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "";
 
 /** Everything the app reaches outside itself with. What this platform lacks is null. */
 export function createServices() {
+  if (!API_URL && Platform.OS !== "web") {
+    throw new Error("Set EXPO_PUBLIC_API_URL before building for a phone.");
+  }
   return {
     crashReports: startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
     send: createHttp(API_URL),

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 
 const players = new Map();
 
@@ -8,9 +9,12 @@ export function mayMakeNoise() {
 
 /** A `rate` of 2 is an octave up. */
 export async function playSound(source, rate) {
-  // The family's music plays on, and the silent switch is obeyed.
+  // The family's music plays on, and an iPhone's silent switch is obeyed. Android has a media volume.
   if (players.size === 0) {
-    await setAudioModeAsync({ interruptionMode: "mixWithOthers", playsInSilentMode: false });
+    await setAudioModeAsync({
+      interruptionMode: "mixWithOthers",
+      playsInSilentMode: Platform.OS === "android",
+    });
   }
   if (!players.has(source)) players.set(source, createAudioPlayer(source));
   const player = players.get(source);

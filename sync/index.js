@@ -27,9 +27,20 @@ export async function openFamily({ user, api, keyValue, documents, newId, device
       documents: scoped(documents, `${scope}.cache`),
     }),
   });
-  const { store, dispatch, keepTime, close } = replica;
+  const { store, dispatch, warmUp, keepTime, close } = replica;
   const sync = createCycle({ api, replica, clock, remembered });
-  return { user, scope, store, remembered, now: clock.now, dispatch, sync, keepTime, close };
+  return {
+    user,
+    scope,
+    store,
+    remembered,
+    now: clock.now,
+    dispatch,
+    warmUp,
+    sync,
+    keepTime,
+    close,
+  };
 }
 
 /** Removes what this device keeps of a parent's families, unsent changes and photos included. */

@@ -83,6 +83,12 @@ export async function openReplica({ user, cache, outbox, clock, newId }) {
     return mutations;
   }
 
+  /** Runs a command and drops the result, so that the first real one does not wait for its code. */
+  function warmUp() {
+    const mutation = { id: newId(), type: "family.update", issuedAt: clock.now(), input: {} };
+    return withOutbox(confirmed, [mutation], context());
+  }
+
   /** Takes in a pull, which already holds the effects of the commands in `answeredIds`. */
   async function takeIn(pull, answeredIds) {
     const isIdle = pull.cursor === cursor && answeredIds.size === 0;
@@ -122,5 +128,5 @@ export async function openReplica({ user, cache, outbox, clock, newId }) {
   }
 
   await replay();
-  return { store, dispatch, takeIn, keepTime, close, cursor: () => cursor };
+  return { store, dispatch, warmUp, takeIn, keepTime, close, cursor: () => cursor };
 }

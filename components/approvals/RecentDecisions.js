@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMoments } from "../../hooks/approvals/useMoments";
@@ -6,8 +6,10 @@ import { ShowMore } from "../lists";
 import { Button, Column, ListGroup, ListRow, SectionHeading } from "../ui";
 import { looksTheSame } from "./looksTheSame";
 
-export function RecentDecisions({ items, actions }) {
+export function RecentDecisions({ items: latest, actions }) {
   const { t } = useTranslation("approvals");
+  // The cards above are painted first.
+  const items = useDeferredValue(latest, []);
   if (items.length === 0) return null;
   return (
     <Column>

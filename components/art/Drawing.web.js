@@ -1,5 +1,6 @@
 import { StyleSheet, unstable_createElement as createElement } from "react-native";
 
+import { reusedStyle } from "../../design";
 import { drawingUri } from "./drawingUri";
 
 // A bare <img> shows on the first paint; Image components wait for a load event and render again.
@@ -7,9 +8,11 @@ export function Drawing({ markup, size, label = "", style }) {
   return createElement("img", {
     src: drawingUri(markup),
     alt: label,
-    style: [styles.picture, { width: size, height: size }, style],
+    style: [styles.picture, squareOf(size), style],
   });
 }
+
+const squareOf = reusedStyle((size) => ({ width: size, height: size }));
 
 const styles = StyleSheet.create({
   picture: { flexShrink: 0, position: "relative", pointerEvents: "none", userSelect: "none" },

@@ -12,6 +12,7 @@ const FADE_THROUGH = {
 export const MOVES = {
   fadeIn: { ms: motion.slow, frames: FADE_IN },
   fadeThrough: { ms: 1400, frames: FADE_THROUGH },
+  thaw: { ms: 900, calm: "thaw", frames: { from: { opacity: 1 }, to: { opacity: 0 } } },
   pop: {
     ms: motion.slow,
     calm: "fadeIn",
@@ -53,6 +54,16 @@ export const MOVES = {
       "12%": { opacity: 1, transform: "translateY(0px) scale(1.1)" },
       "80%": { opacity: 1, transform: "translateY(-6px) scale(1)" },
       to: { opacity: 0, transform: "translateY(-24px) scale(0.9)" },
+    },
+  },
+  rise: {
+    ms: motion.slow * 2,
+    easing: "ease-in",
+    frames: {
+      from: { opacity: 0, transform: "translateY(0px)" },
+      "5%": { opacity: 1 },
+      "75%": { opacity: 1 },
+      to: { opacity: 0, transform: "translateY(-72px)" },
     },
   },
   fallLeft: falling(-60, -540),

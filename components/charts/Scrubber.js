@@ -18,7 +18,7 @@ export function Scrubber({ count, value, onChange, label, reading, style, childr
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={1}

@@ -9,7 +9,7 @@ import { Coin } from "../art";
 import { Confetti } from "../celebrate";
 import { Balance, ChildFrame, PictureRow, Scene, SwitchAvatar, TickMark } from "../child";
 import { PinCheck } from "../pin";
-import { Button, ChunkyButton, ChunkyCard, Column, Row, Sheet, Words, DoubleTapGuard } from "../ui";
+import { Button, ChunkyButton, ChunkyCard, Column, DoubleTapGuard, Row, Sheet, Words } from "../ui";
 import { ProudWren } from "./ProudWren";
 
 export function Finish({ checklist }) {

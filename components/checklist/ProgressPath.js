@@ -16,7 +16,7 @@ const MOST_STONES = 10;
 const Prize = memo(CoinPill);
 
 /** Stepping stones, along which the wren hops to the coins. */
-export function ProgressPath({ done, total, coinValue }) {
+export const ProgressPath = memo(function ProgressPath({ done, total, coinValue }) {
   const { t } = useTranslation("checklist");
   const styles = useStyles();
   const prefersCalm = usePrefersCalm();
@@ -47,7 +47,7 @@ export function ProgressPath({ done, total, coinValue }) {
       <Prize size="medium" tone="plain" amount={coinValue} />
     </Row>
   );
-}
+});
 
 const Stone = memo(function Stone({ isPassed }) {
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import { useKeepAwake } from "expo-keep-awake";
 import List from "lucide-react-native/icons/list";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -72,7 +73,9 @@ function Progress({ checklist }) {
   const total = routine.steps.length;
   const left = useSteps(checklist, (_, run) => stepsLeft(routine, run).length);
   const coinValue = useSteps(checklist, (_, run) => run?.coinValue ?? routine.coinValue);
-  return <ProgressPath done={total - left} total={total} coinValue={coinValue} />;
+  // The tick paints first, and the wren follows.
+  const done = useDeferredValue(total - left);
+  return <ProgressPath done={done} total={total} coinValue={coinValue} />;
 }
 
 const styles = StyleSheet.create({ besidePath: { maxWidth: "35%", marginEnd: space.lg } });

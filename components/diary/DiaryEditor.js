@@ -11,7 +11,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { formatRelativeDay } from "../../utils/format";
 import { ChildPage, SayButton } from "../child";
 import { Field, TextField } from "../fields";
-import { ChunkyButton, ChunkyCard, Column, Grid, RoundButton, Row, Words } from "../ui";
+import { ChunkyButton, ChunkyCard, Column, Grid, LiveWords, RoundButton, Row, Words } from "../ui";
 import { EntryActions } from "./EntryActions";
 import { MoodPicker } from "./MoodPicker";
 
@@ -58,9 +58,9 @@ function PromptField({ value, onChange }) {
   const question = t([`prompts.${value}`, "diary.anything"]);
   return (
     <Row gap="sm" wrap={isLargeText}>
-      <Words variant="childLabel" grow={!isLargeText} aria-live="polite">
+      <LiveWords variant="childLabel" grow={!isLargeText}>
         {question}
-      </Words>
+      </LiveWords>
       <SayButton tone="soft" words={question} />
       <RoundButton
         repeatable

@@ -1,3 +1,2 @@
 export { Ghost, PlacedPieces } from "./Assembly";
 export { CutLines } from "./CutLines";
-export { Jigsaw } from "./Jigsaw";

@@ -9,7 +9,7 @@ import { keyCode } from "../../domain/schemas/diary";
 import { useLayout } from "../../hooks/useLayout";
 import { openScanner } from "../../services/scanner";
 import { PermissionNotice } from "../permissions";
-import { Banner, Button, Loading, Sheet, Words } from "../ui";
+import { Banner, Button, LiveWords, Loading, Sheet } from "../ui";
 
 const QR_ONLY = { barcodeTypes: ["qr"] };
 
@@ -62,9 +62,9 @@ function Viewfinder({ onScan }) {
         />
         <View style={styles.target} />
       </View>
-      <Words tone="muted" center aria-live="polite">
+      <LiveWords tone="muted" center>
         {t(sawOtherCode ? "scan.otherCode" : "scan.aim")}
-      </Words>
+      </LiveWords>
     </>
   );
 }

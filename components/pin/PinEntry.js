@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useLayout } from "../../hooks/useLayout";
 import { PIN_LENGTH } from "../../services/pin";
-import { Column, Keypad, PinDots, Row, Words } from "../ui";
+import { Column, Keypad, LiveWords, PinDots, Row } from "../ui";
 
 /** Collects a PIN, hands it to `onEnter` and starts over. `header` sits above the message. */
 export function PinEntry({ header, message, wrong, disabled, onEnter }) {
@@ -21,13 +21,9 @@ export function PinEntry({ header, message, wrong, disabled, onEnter }) {
     <Frame gap="xl" align="center" justify="center">
       <Column align="center" grow={isShort}>
         {header}
-        <Words
-          tone={showsWrong ? "danger" : "muted"}
-          center
-          aria-live={disabled ? "off" : "polite"}
-        >
+        <LiveWords tone={showsWrong ? "danger" : "muted"} center silent={disabled}>
           {message}
-        </Words>
+        </LiveWords>
         <PinDots filled={digits.length} wrong={showsWrong} />
       </Column>
       <Keypad disabled={disabled} onDigit={add} onErase={() => setDigits(digits.slice(0, -1))} />

@@ -9,12 +9,12 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { cutPuzzle } from "../../domain/jigsaw/cut";
 import { useLayout } from "../../hooks/useLayout";
+import { Cropper } from "../dragging";
 import { CutLines } from "../jigsaw";
 import { PermissionNotice } from "../permissions";
 import { PhotoTile } from "../photo";
 import { Banner, Button, Column, Emoji, Row, Words } from "../ui";
 import { CropControls } from "./CropControls";
-import { Cropper } from "./Cropper";
 
 // Leaves some page to scroll by, since a finger on the photo moves the photo.
 const HEIGHT_SHARE = 0.56;

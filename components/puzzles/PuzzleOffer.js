@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
 
+import { motion } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
-import { Burst } from "../celebrate";
+import { Burst, Moving } from "../celebrate";
 import { PhotoTile } from "../photo";
 import { ChunkyButton, CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
 import { Frost } from "./Frost";
 
 const LARGEST_PHOTO = 280;
-const THAW = { transitionProperty: "opacity", transitionDuration: 900, transitionDelay: 150 };
 
 /** What a puzzle costs. When it is unlocked, the frost thaws off its picture. */
 export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsLeft } }) {
@@ -22,9 +21,9 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
   return (
     <Column align="center">
       <PhotoTile uri={uri} size={size} label={isLocked ? undefined : title || t("untitled")}>
-        <Animated.View style={[StyleSheet.absoluteFill, THAW, { opacity: isLocked ? 1 : 0 }]}>
+        <Moving move={!isLocked && "thaw"} delay={motion.quick} style={StyleSheet.absoluteFill}>
           <Frost uri={uri} isOpening={!isLocked} />
-        </Animated.View>
+        </Moving>
         {!isLocked && <Burst turn={0} size={size} />}
       </PhotoTile>
       <Row wrap gap="sm" justify="center">

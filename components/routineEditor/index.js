@@ -1,2 +1,1 @@
 export { ReadOnlyRoutine } from "./ReadOnlyRoutine";
-export { RoutineEditor } from "./RoutineEditor";

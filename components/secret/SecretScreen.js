@@ -8,7 +8,7 @@ import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { BackButton, openPicker } from "../child";
 import { PinCheck } from "../pin";
-import { Avatar, Button, Column, Page, Words } from "../ui";
+import { Avatar, Button, Column, LiveWords, Page, Words } from "../ui";
 import { PicturePad } from "./PicturePad";
 
 export function SecretScreen({ onPass }) {
@@ -59,9 +59,9 @@ export function SecretScreen({ onPass }) {
           header={
             <>
               {header}
-              <Words variant="lead" tone="muted" center aria-live="polite">
+              <LiveWords variant="lead" tone="muted" center>
                 {t(isResting ? "secret.rest" : message)}
-              </Words>
+              </LiveWords>
             </>
           }
         />

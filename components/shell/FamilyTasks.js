@@ -2,7 +2,7 @@ import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { FamilyProvider, useFamilyState } from "../../context/FamilyContext";
+import { FamilyProvider, useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { useFirstChild } from "../../hooks/account/useFirstChild";
 import { useChecklistUpkeep } from "../../hooks/checklist/useChecklistUpkeep";
 import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
@@ -10,7 +10,10 @@ import { useQuietWithoutFamily } from "../../hooks/notifications/useQuietWithout
 import { useOutsideUpkeep } from "../../hooks/outside/useOutsideUpkeep";
 import { usePhotoSync } from "../../hooks/puzzles/usePhotoSync";
 import { useFamily } from "../../hooks/useRecords";
+import { useSoonAfterPaint } from "../../hooks/useSoonAfterPaint";
 import { useSyncLoop } from "../../hooks/useSyncLoop";
+import { useDraggingParts } from "../dragging";
+import { AfterFirstPaint } from "../lists";
 import { Banner } from "../ui";
 
 /** What goes on for as long as a family is open, whichever screen shows. */
@@ -27,13 +30,17 @@ function Syncing() {
   useSyncLoop();
   return useFamily() ? (
     <>
-      <Upkeep />
+      <AfterFirstPaint>
+        <Upkeep />
+      </AfterFirstPaint>
       <StorageWarning />
     </>
   ) : null;
 }
 
 function Upkeep() {
+  useSoonAfterPaint(useOpenFamily().warmUp);
+  useDraggingParts();
   useFirstChild();
   useChecklistUpkeep();
   usePhotoSync();

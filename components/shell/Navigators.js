@@ -8,10 +8,14 @@ import { DoubleTapGuard, TabBar } from "../ui";
 import { ScreenScope } from "./ScreenScope";
 
 /** A stack over a group of tabs. */
-export function FamilyStack() {
+export function FamilyStack({ children }) {
   return (
-    <Stack screenOptions={{ headerShown: false }} screenLayout={stackScreen}>
+    <Stack
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenLayout={stackScreen}
+    >
       <Stack.Screen name="(tabs)" />
+      {children}
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Appearance, View } from "react-native";
 
 import { DeviceContext, usePreference } from "../../context/DeviceContext";
 import { themedStyles, ThemeProvider, useTheme } from "../../context/ThemeContext";
@@ -49,6 +49,10 @@ export function Startup({ children }) {
 
 function ChosenTheme({ children }) {
   const [appearance] = usePreference("appearance");
+  useEffect(() => {
+    // For a phone's own pickers and share sheet. A browser has no such call.
+    Appearance.setColorScheme?.(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
   return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
 }
 

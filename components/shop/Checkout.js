@@ -9,7 +9,7 @@ import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { Wren } from "../art";
 import { Confetti } from "../celebrate";
-import { ChunkyButton, CoinPill, Column, Emoji, Row, Sheet, Words } from "../ui";
+import { ChunkyButton, CoinPill, Column, Emoji, LiveWords, Row, Sheet, Words } from "../ui";
 import { Ticket } from "./Ticket";
 
 /** Asks once, then hands over the ticket. One button does both, so a double tap counts as one. */
@@ -48,9 +48,9 @@ export function Checkout({ childId, reward, onClose }) {
             <Emoji emoji={reward.emoji} size={size * 0.64} />
           )}
         </View>
-        <Words variant="step" center aria-live="polite">
+        <LiveWords variant="step" center>
           {isBought ? t("bought.message") : reward.title}
-        </Words>
+        </LiveWords>
       </Hero>
       {isBought ? <NewTicket reward={reward} /> : <Sum price={reward.price} />}
       {isCelebrating && <Confetti />}

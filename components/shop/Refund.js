@@ -1,23 +1,13 @@
 import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
 
 import { motion, radius, sizes } from "../../design";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
 import { formatSigned } from "../../utils/format";
 import { Coin } from "../art";
+import { Moving } from "../celebrate";
 import { ChunkyCard, Words } from "../ui";
 
 const MOST_COINS = 5;
-
-const RISE = {
-  animationName: {
-    from: { opacity: 1, transform: [{ translateY: 0 }] },
-    "75%": { opacity: 1 },
-    to: { opacity: 0, transform: [{ translateY: -72 }] },
-  },
-  animationDuration: motion.slow * 2,
-  animationTimingFunction: "ease-in",
-};
 
 /** A button with the coins that came back, from which they float up towards the balance. */
 export function Refund({ amount, ...button }) {
@@ -29,12 +19,9 @@ export function Refund({ amount, ...button }) {
         {formatSigned(amount)}
       </Words>
       {Array.from({ length }, (_, index) => (
-        <Animated.View
-          key={index}
-          style={[styles.coin, RISE, { animationDelay: (index + 2) * motion.quick }]}
-        >
+        <Moving key={index} move="rise" delay={(index + 2) * motion.quick} style={styles.coin}>
           <Coin size={24} />
-        </Animated.View>
+        </Moving>
       ))}
     </ChunkyCard>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../context/ThemeContext";
 import { svg } from "../../design/drawings";
@@ -10,7 +10,7 @@ import { sayAloud } from "../../services/speech";
 import { Drawing, Wren } from "../art";
 import { Confetti, Moving } from "../celebrate";
 import { ChildFrame, Scene } from "../child";
-import { Avatar, ChunkyButton, DoubleTapGuard, Words } from "../ui";
+import { Avatar, ChunkyButton, Overlay, Words } from "../ui";
 import { Rosette } from "./Rosette";
 
 export function CeremonyStage({ child, threshold, onAccept }) {
@@ -26,26 +26,14 @@ export function CeremonyStage({ child, threshold, onAccept }) {
   }, [play, child.readAloud, title, praise]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onAccept}
-    >
+    <Overlay label={title} onClose={onAccept}>
       <View tabIndex={-1} onAccessibilityEscape={onAccept} style={styles.focusHolder}>
         <ChildFrame
           key={threshold}
           tinted
           header={<Avatar onTint child={child} size={56} />}
           footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
-          overlay={
-            <>
-              <Confetti />
-              <DoubleTapGuard />
-            </>
-          }
+          overlay={<Confetti />}
         >
           <Scene picture={<Spotlight threshold={threshold} />}>
             <Words variant={isLargeText ? "title" : "display"} heading={1} center>
@@ -57,7 +45,7 @@ export function CeremonyStage({ child, threshold, onAccept }) {
           </Scene>
         </ChildFrame>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -43,9 +43,10 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },
-  target: { flexGrow: 1, minWidth: 64, minHeight: sizes.target, padding: 3 },
+  target: { flexDirection: "row", flexGrow: 1, minWidth: 64, minHeight: sizes.target, padding: 3 },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { InFrontContext } from "../../context/InFrontContext";
@@ -9,7 +9,7 @@ import { themedStyles } from "../../context/ThemeContext";
 import { motion, radius, shadows, sizes, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { usePrefersCalm } from "../../hooks/usePrefersCalm";
-import { DoubleTapGuard } from "./DoubleTapGuard";
+import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { Column, Row } from "./Stack";
 import { ToastHost } from "./ToastHost";
@@ -36,15 +36,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={Platform.select({ web: "none", default: "fade" })}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <View style={styles.scrim} {...closeOnTap} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -90,8 +82,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
         </View>
       </KeyboardAvoidingView>
       <ToastHost inSheet />
-      <DoubleTapGuard />
-    </Modal>
+    </Overlay>
   );
 }
 

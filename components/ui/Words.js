@@ -1,7 +1,7 @@
 import { Text } from "react-native";
 
 import { themedStyles, useTheme } from "../../context/ThemeContext";
-import { typography } from "../../design";
+import { reusedStyle, typography } from "../../design";
 
 export function Words({ variant = "body", tone = "text", heading, center, grow, style, ...rest }) {
   const { colors } = useTheme();
@@ -12,7 +12,7 @@ export function Words({ variant = "body", tone = "text", heading, center, grow, 
       style={[
         styles.words,
         styles[variant],
-        { color: colors[tone] },
+        inkOf(colors[tone]),
         center && styles.center,
         grow && styles.grow,
         style,
@@ -21,6 +21,8 @@ export function Words({ variant = "body", tone = "text", heading, center, grow, 
     />
   );
 }
+
+const inkOf = reusedStyle((color) => ({ color }));
 
 const useStyles = themedStyles(() => ({
   ...typography,

@@ -1,10 +1,12 @@
 import { useTheme } from "../../context/ThemeContext";
-import { tones } from "../../design";
+import { reusedStyle, tones } from "../../design";
+
+const fillOf = reusedStyle((backgroundColor) => ({ backgroundColor }));
 
 // `fill` is a style for the ground; `ink` is a tone for the Words and Icon on it.
 export function useTone(tone) {
   const { colors } = useTheme();
   if (tone === "plain") return { fill: null, ink: "text" };
   if (tone === "link") return { fill: null, ink: "accent" };
-  return { fill: { backgroundColor: colors[tones[tone].ground] }, ink: tones[tone].ink };
+  return { fill: fillOf(colors[tones[tone].ground]), ink: tones[tone].ink };
 }

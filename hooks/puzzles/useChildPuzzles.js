@@ -5,7 +5,6 @@ import { useChild } from "../useChild";
 import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
 import { useListed } from "../useRecords";
-import { useGameWarmUp } from "./useGameWarmUp";
 import { usePhotoAlbum } from "./usePhotos";
 import { useStanding } from "./usePlayers";
 
@@ -34,7 +33,6 @@ export function useChildPuzzles() {
 }
 
 export function usePuzzlesTab() {
-  useGameWarmUp();
   const { child, isLoaded, puzzles, unlock } = useChildPuzzles();
   const [offeredId, setOfferedId] = useState(null);
   // A puzzle whose photo this device cannot show is not for sale here.

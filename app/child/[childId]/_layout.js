@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { Redirect, Stack, useLocalSearchParams } from "expo-router";
 
 import { SecretGate } from "../../../components/secret";
 import { FamilyGate, FamilyStack } from "../../../components/shell";
@@ -14,7 +14,10 @@ export default function ChildLayout() {
     <FamilyGate>
       <AsChild key={childId} childId={childId}>
         <SecretGate>
-          <FamilyStack />
+          <FamilyStack>
+            {/* A piece carried to the right must not swipe the screen away. */}
+            <Stack.Screen name="puzzle/[puzzleId]" options={{ gestureEnabled: false }} />
+          </FamilyStack>
         </SecretGate>
       </AsChild>
     </FamilyGate>

@@ -7,7 +7,6 @@ import {
   RejectSheet,
   SubmittedRuns,
 } from "../../../components/approvals";
-import { AfterFirstPaint } from "../../../components/lists";
 import { Blank, DoubleTapGuard, Page } from "../../../components/ui";
 import { useApprovals } from "../../../hooks/approvals/useApprovals";
 
@@ -29,9 +28,7 @@ export default function ApprovalsScreen() {
       <SubmittedRuns items={submitted} actions={actions} />
       <PendingPurchases items={pending} actions={actions} />
       <ForgottenRuns items={forgotten} actions={actions} />
-      <AfterFirstPaint>
-        <RecentDecisions items={recent} actions={actions} />
-      </AfterFirstPaint>
+      <RecentDecisions items={recent} actions={actions} />
       {/* When a card leaves, the next one slides under the finger. */}
       <DoubleTapGuard key={waitingCount} />
       {rejecting && <RejectSheet {...rejecting} onClose={actions.stopRejecting} />}

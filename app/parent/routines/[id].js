@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { ReadOnlyRoutine, RoutineEditor } from "../../../components/routineEditor";
+import { RoutineEditor } from "../../../components/dragging";
+import { ReadOnlyRoutine } from "../../../components/routineEditor";
 import { NotFound } from "../../../components/shell";
 import { isListed } from "../../../domain/tables";
 import { useAllowance } from "../../../hooks/usePlan";

@@ -1,6 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
+import { useDraggingSoon } from "../../../components/dragging";
 import { ShowMore } from "../../../components/lists";
 import { ReadOnlyNotice } from "../../../components/premium";
 import { RoutineCard, RoutineMenu } from "../../../components/routines";
@@ -9,6 +10,7 @@ import { useRoutines } from "../../../hooks/routines/useRoutines";
 import { goBack } from "../../../services/navigation";
 
 export default function RoutinesScreen() {
+  useDraggingSoon();
   const { t } = useTranslation("routines");
   const { routines, isReadOnly, addRoutine, cardActions, menu } = useRoutines();
   const add = { icon: Plus, label: t("addRoutine"), onPress: addRoutine };

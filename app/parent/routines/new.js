@@ -1,4 +1,4 @@
-import { RoutineEditor } from "../../../components/routineEditor";
+import { RoutineEditor } from "../../../components/dragging";
 import { TemplateGallery } from "../../../components/routines";
 import { useRoutineDraft } from "../../../hooks/routines/useRoutineDraft";
 

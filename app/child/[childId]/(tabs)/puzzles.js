@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { ChildPage } from "../../../../components/child";
+import { useDraggingSoon } from "../../../../components/dragging";
 import { Album, PuzzleCards, UnlockSheet } from "../../../../components/puzzles";
 import { Blank, Loading } from "../../../../components/ui";
 import { usePuzzlesTab } from "../../../../hooks/puzzles/useChildPuzzles";
 
 export default function PuzzlesScreen() {
+  useDraggingSoon();
   const { t } = useTranslation("puzzles");
   return (
     <ChildPage title={t("title")}>

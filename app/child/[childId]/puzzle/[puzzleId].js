@@ -1,15 +1,12 @@
-import { Stack, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ChildPage } from "../../../../components/child";
-import { Jigsaw } from "../../../../components/jigsaw";
+import { Jigsaw } from "../../../../components/dragging";
 import { PuzzleOffer, UnlockButton } from "../../../../components/puzzles";
 import { Blank, Loading } from "../../../../components/ui";
 import { useChildPuzzles } from "../../../../hooks/puzzles/useChildPuzzles";
 import { goBack } from "../../../../services/navigation";
-
-// A piece carried to the right must not swipe the screen away.
-const NO_BACK_SWIPE = { gestureEnabled: false };
 
 export default function PuzzlePlayScreen() {
   const { t } = useTranslation("puzzles");
@@ -34,10 +31,5 @@ export default function PuzzlePlayScreen() {
       </ChildPage>
     );
   }
-  return (
-    <>
-      <Stack.Screen options={NO_BACK_SWIPE} />
-      <Jigsaw {...page} title={puzzle.title || page.title} puzzle={puzzle} childId={child.id} />
-    </>
-  );
+  return <Jigsaw {...page} title={puzzle.title || page.title} puzzle={puzzle} childId={child.id} />;
 }
