@@ -18,5 +18,12 @@ export function useChildPicker() {
     );
   }
 
-  return { children: useListed("children"), pick, leave: () => navigation.popTo("parent") };
+  // After the idle lock the parent's screens are still underneath, with their edits.
+  function leave() {
+    const isUnderneath = navigation.getState().routes.some(({ name }) => name === "parent");
+    if (isUnderneath) navigation.popTo("parent");
+    else router.replace("/parent");
+  }
+
+  return { children: useListed("children"), pick, leave };
 }
