@@ -5,14 +5,18 @@ import { breakpoints, textScale } from "../design";
 export function useLayout() {
   const { width, height, fontScale: systemScale } = useWindowDimensions();
   const fontScale = systemScale * textScale;
+  const isWide = width >= breakpoints.wide;
+  const isShort = height < breakpoints.short;
   return {
     width,
     height,
     fontScale,
     isNarrow: width < breakpoints.narrow,
-    isWide: width >= breakpoints.wide,
+    isWide,
     isLandscape: width > height,
-    isShort: height < breakpoints.short,
+    isShort,
+    // A tablet, as against a phone on its side.
+    isRoomy: isWide && !isShort,
     isLargeText: fontScale >= breakpoints.largeText,
   };
 }

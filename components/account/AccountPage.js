@@ -13,8 +13,7 @@ const HEIGHT_FOR_WREN = 700;
 /** A page on the way in. A tablet adds Welcome's scene; a phone on its side splits it in two. */
 export function AccountPage({ pose = "waving", title, message, children, ...page }) {
   const styles = useStyles();
-  const { height, isWide, isShort, isLandscape, isLargeText } = useLayout();
-  const hasScene = isWide && !isShort;
+  const { height, isWide, isShort, isRoomy: hasScene, isLandscape, isLargeText } = useLayout();
   const isSplit = isWide && isShort && !isLargeText;
   const hasRoom = isSplit ? Boolean(title) : height >= HEIGHT_FOR_WREN && !isLargeText;
   const hasWren = Boolean(pose) && !hasScene && hasRoom;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useChangePin } from "../../hooks/account/useChangePin";
+import { useChangePin } from "../../hooks/pin/useChangePin";
 import { AccountProof } from "../account";
 import { Sheet } from "../ui";
 import { NewPin } from "./NewPin";

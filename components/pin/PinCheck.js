@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePinCheck } from "../../hooks/usePinCheck";
+import { usePinCheck } from "../../hooks/pin/usePinCheck";
 import { Button, Row } from "../ui";
 import { ChangePinSheet } from "./ChangePinSheet";
 import { PinEntry } from "./PinEntry";

@@ -6,8 +6,9 @@ import { FamilyProvider, useFamilyState, useOpenFamily } from "../../context/Fam
 import { useFirstChild } from "../../hooks/account/useFirstChild";
 import { useChecklistUpkeep } from "../../hooks/checklist/useChecklistUpkeep";
 import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
+import { useNotificationUpkeep } from "../../hooks/notifications/useNotificationUpkeep";
 import { useQuietWithoutFamily } from "../../hooks/notifications/useQuietWithoutFamily";
-import { useOutsideUpkeep } from "../../hooks/outside/useOutsideUpkeep";
+import { useUnclaimedPurchase } from "../../hooks/premium/useReceipts";
 import { usePhotoSync } from "../../hooks/puzzles/usePhotoSync";
 import { useFamily } from "../../hooks/useRecords";
 import { useSoonAfterPaint } from "../../hooks/useSoonAfterPaint";
@@ -45,7 +46,8 @@ function Upkeep() {
   useChecklistUpkeep();
   usePhotoSync();
   useKeyUpkeep();
-  useOutsideUpkeep();
+  useNotificationUpkeep();
+  useUnclaimedPurchase();
   return null;
 }
 

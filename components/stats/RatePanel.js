@@ -32,7 +32,7 @@ const TRENDS = {
 
 export function RatePanel({ stats: { view, span, overview, moveTo } }) {
   const { t } = useTranslation("stats");
-  const { isWide, isShort, fontScale } = useLayout();
+  const { isRoomy, fontScale } = useLayout();
   const { total, parts, before } = overview;
   const title = nameSpan(span, view.today);
 
@@ -62,7 +62,9 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
               ? t("rate.of", { done: total.done, count: total.counted })
               : t("rate.nothingYet")}
           </Words>
-          {before && <Trend total={total} before={before} isWide={isWide && !isShort} />}
+          {before && (
+            <Trend total={total} before={before} monthStyle={isRoomy ? "long" : "short"} />
+          )}
           {total.waiting > 0 && (
             <Words variant="note" tone="coin">
               {t("rate.waiting", { count: total.waiting })}
@@ -77,7 +79,7 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
           summary={t(`rate.summary.${parts[0].kind}`, { name: title, value: describeRate(total) })}
           tones={RATE_TONES}
           max={100}
-          height={isWide && !isShort ? 104 : 60}
+          height={isRoomy ? 104 : 60}
           onUnlock={unlockHistory}
         />
       </Column>
@@ -85,7 +87,7 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
   );
 }
 
-function Trend({ total, before, isWide }) {
+function Trend({ total, before, monthStyle }) {
   const { t } = useTranslation("stats");
   const { name, icon, tone } = TRENDS[Math.sign(total.percent - before.percent)];
   return (
@@ -94,7 +96,7 @@ function Trend({ total, before, isWide }) {
       <Words variant="label" tone={tone}>
         {t(`rate.${name}`, {
           percent: formatRate(before.percent),
-          when: nameBefore(before, isWide ? "long" : "short"),
+          when: nameBefore(before, monthStyle),
         })}
       </Words>
     </Row>

@@ -3,14 +3,14 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAddRoutine } from "../../hooks/routines/useAddRoutine";
-import { useChildDay } from "../../hooks/today/useChildDay";
+import { useChildAgenda } from "../../hooks/today/useChildAgenda";
 import { Avatar, Button, CoinPill, ListGroup, ListRow, Row, StreakPill } from "../ui";
 import { RunRow } from "./RunRow";
 import { RunSheet } from "./RunSheet";
 
 export function ChildDay({ child }) {
   const { t } = useTranslation("today");
-  const { items, isDayOff, hasRoutines, streak } = useChildDay(child.id);
+  const { items, isDayOff, hasRoutines, streak } = useChildAgenda(child.id);
   const [openId, setOpenId] = useState(null);
   const openItem = items.find(({ id }) => id === openId);
   const isFree = items.length === 0 && !isDayOff;

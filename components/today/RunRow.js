@@ -16,7 +16,7 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
   const { id, routine, run, status } = item;
   const { title, icon } = routine;
   const { when, state } = useRunWords(item);
-  const { isWide, isShort } = useLayout();
+  const { isRoomy } = useLayout();
   return (
     <>
       <ListRow
@@ -29,7 +29,7 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
           ? { action: <ApproveButton run={run} title={title} name={name} /> }
           : { trailing: <RunStatus item={item} label={state} /> })}
       />
-      {isWide && !isShort && (
+      {isRoomy && (
         <StepStrip
           steps={routine.steps}
           left={isHandedIn(run) ? [] : stepsLeft(routine, run)}

@@ -20,12 +20,12 @@ export function Page({
   ...header
 }) {
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
+  const { isWide, isRoomy } = useLayout();
   const tabBarEdge = isWide ? "left" : "bottom";
   const edges = ALL_EDGES.filter((edge) => !inTabs || edge !== tabBarEdge);
   const column = [
     styles.column,
-    isWide && styles.roomy,
+    isWide && styles.wideMargins,
     { maxWidth: wide ? sizes.content : sizes.form },
   ];
   const body = [column, styles.body, { gap: space[gap] }];
@@ -34,7 +34,7 @@ export function Page({
     <KeyboardAvoidingView role="main" behavior="padding" testID={testID} style={styles.page}>
       <SafeAreaView edges={edges} style={styles.fill}>
         {Object.values(header).some(Boolean) && (
-          <PageHeader style={[column, isWide && !isShort && styles.tallHeader]} {...header} />
+          <PageHeader style={[column, isRoomy && styles.tallHeader]} {...header} />
         )}
         {scroll ? (
           <ScrollView
@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { alignSelf: "center", width: "100%", paddingHorizontal: space.lg },
-  roomy: { paddingHorizontal: space.xxl },
+  wideMargins: { paddingHorizontal: space.xxl },
   tallHeader: { paddingTop: space.xl, paddingBottom: space.md },
   body: { paddingTop: space.xs },
   scrolling: { flexGrow: 1, paddingBottom: space.xxl },

@@ -13,9 +13,8 @@ export function WelcomePage({ children }) {
   const { t } = useTranslation("account");
   const styles = useStyles();
   const layout = useLayout();
-  const { isLandscape, isNarrow, isShort, isWide } = layout;
+  const { isLandscape, isNarrow, isShort, isRoomy } = layout;
   const isTight = isNarrow || isShort;
-  const isRoomy = isWide && !isShort;
   const scene = <ScenePanel plays heightShare={isNarrow ? 0.32 : 0.42} style={styles.growing} />;
 
   return (
@@ -50,9 +49,9 @@ export function WelcomePage({ children }) {
 }
 
 // The largest size at which the name stays on one line.
-function nameVariant({ isNarrow, isWide, isShort, isLargeText }) {
+function nameVariant({ isNarrow, isRoomy, isLargeText }) {
   if (isNarrow || isLargeText) return "title";
-  return isWide && !isShort ? "hero" : "display";
+  return isRoomy ? "hero" : "display";
 }
 
 const useStyles = themedStyles((colors) => ({

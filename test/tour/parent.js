@@ -1,7 +1,7 @@
 import { button } from "../browser/actions.js";
 import { createServerFamily } from "../serverFamily.js";
 
-const childPage = ({ ava }) => `/parent/children/${ava.id}`;
+const childOverview = ({ ava }) => `/parent/children/${ava.id}`;
 const routineEditor = ({ morning }) => `/parent/routines/${morning.id}`;
 const tapping = (name) => (page) => button(page, name).first().click();
 
@@ -21,8 +21,8 @@ export const stops = [
   { name: "templates", path: "/parent/routines/new" },
   { name: "routine-editor", path: routineEditor },
   { name: "step", path: routineEditor, reach: tapping(/^Options for step 4/) },
-  { name: "child-page", path: childPage },
-  { name: "coins", path: childPage, reach: tapping("Give coins") },
-  { name: "child-editor", path: (demo) => `${childPage(demo)}/edit` },
+  { name: "child-overview", path: childOverview },
+  { name: "coins", path: childOverview, reach: tapping("Give coins") },
+  { name: "child-editor", path: (demo) => `${childOverview(demo)}/edit` },
   { name: "days-off", path: "/parent/days-off" },
 ];

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { ChildOverview } from "../../../../components/childPage";
+import { ChildOverview } from "../../../../components/childOverview";
 import { NotFound } from "../../../../components/shell";
 import { useRecord } from "../../../../hooks/useRecords";
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
-import { useDevice, usePreference } from "../context/DeviceContext";
-import { lockSecondsLeft, tryPin } from "../services/pin";
-import { useFamily } from "./useRecords";
+import { useDevice, usePreference } from "../../context/DeviceContext";
+import { lockSecondsLeft, tryPin } from "../../services/pin";
+import { useFamily } from "../useRecords";
 
 export function usePinCheck(onPass) {
   const { preferences } = useDevice();

@@ -8,7 +8,7 @@ import { useAllowance } from "../usePlan";
 import { useListed, useRecordsWhere } from "../useRecords";
 import { useStreak, useTimeline } from "../useTimeline";
 
-export function useChildPage(childId) {
+export function useChildOverview(childId) {
   const timeline = useTimeline(childId);
   const addRoutine = useAddRoutine();
   const daysOff = useRecordsWhere("daysOff", (dayOff) => dayOff.childId === childId);

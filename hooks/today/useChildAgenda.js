@@ -4,7 +4,7 @@ import { useListed, useTable } from "../useRecords";
 import { useAgenda, useStreak, useTimeline } from "../useTimeline";
 
 /** A child's agenda as a parent sees it: a skipped routine stays, so that it can be brought back. */
-export function useChildDay(childId) {
+export function useChildAgenda(childId) {
   const timeline = useTimeline(childId);
   const agenda = useAgenda(timeline);
   const runs = useTable("runs");

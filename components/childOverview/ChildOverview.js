@@ -3,7 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
-import { useChildPage } from "../../hooks/children/useChildPage";
+import { useChildOverview } from "../../hooks/children/useChildOverview";
 import { goBack } from "../../services/navigation";
 import { DeleteChildButton } from "../children";
 import { BreakList } from "../daysOff";
@@ -16,7 +16,7 @@ import { Purse } from "./Purse";
 
 export function ChildOverview({ child }) {
   const { t } = useTranslation("today");
-  const page = useChildPage(child.id);
+  const page = useChildOverview(child.id);
   const { streak, routines, breaks, isReadOnly, adjusting, setAdjusting } = page;
 
   return (
@@ -38,8 +38,8 @@ export function ChildOverview({ child }) {
             <ListRow
               emoji="🔥"
               title={t("streak", { count: streak.current })}
-              subtitle={t("childPage.best", { count: streak.best })}
-              value={t("childPage.stats")}
+              subtitle={t("childOverview.best", { count: streak.best })}
+              value={t("childOverview.stats")}
               onPress={page.openStats}
             />
           </ListGroup>
@@ -64,18 +64,18 @@ function Section({ name, isEmpty, onAdd, children }) {
   return (
     <Column gap="sm">
       <SectionHeading
-        title={t(`childPage.${name}.title`)}
+        title={t(`childOverview.${name}.title`)}
         action={
           <Button
             variant="text"
             icon={Plus}
             label={t("add")}
-            aria-label={t(`childPage.${name}.add`)}
+            aria-label={t(`childOverview.${name}.add`)}
             onPress={onAdd}
           />
         }
       />
-      {isEmpty ? <Words tone="muted">{t(`childPage.${name}.empty`)}</Words> : children}
+      {isEmpty ? <Words tone="muted">{t(`childOverview.${name}.empty`)}</Words> : children}
     </Column>
   );
 }
