@@ -5,7 +5,7 @@ import { Page } from "../../components/ui";
 import { useKeysPage } from "../../hooks/diary/useKeysPage";
 import { goBack } from "../../services/navigation";
 
-export default function Keys() {
+export default function DiaryKeyScreen() {
   const { t } = useTranslation("diary");
   const { status, isSettled, hasCurrentKey, hasAnyKey, lacksAKey } = useKeysPage();
   return (

@@ -33,7 +33,7 @@ export function Finish({ checklist }) {
       }
       overlay={
         <>
-          {checklist.justFinished && <Confetti key={finish.isWaiting} />}
+          {checklist.isJustFinished && <Confetti key={finish.isWaiting} />}
           <DoubleTapGuard />
         </>
       }

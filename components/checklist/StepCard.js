@@ -3,14 +3,12 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
-import { useHasBecome } from "../../hooks/checklist/useHasBecome";
+import { useHasBecome } from "../../hooks/child/useHasBecome";
 import { Burst, Moving } from "../celebrate";
-import { TickMark } from "../child";
+import { LookAgainMark, TickMark } from "../child";
 import { ChunkyCard, Column, EmojiTile, Row, Words } from "../ui";
 import { StepControls, TimerRoom } from "./StepControls";
 import { MARK, STEP_SHAPES } from "./stepShapes";
-
-const TILE_PADDING = { paddingTop: space.xl, paddingBottom: space.lg };
 
 /** One step, all of it a checkbox. `turn` varies the burst from step to step. */
 export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer, onPress }) {
@@ -43,12 +41,12 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
         variant={variantOf({ isDone, isNext, isRedo })}
         padding="md"
         onPress={() => onPress(step)}
-        style={[styles.fill, centred && TILE_PADDING, isRedo && styles.redo]}
+        style={[styles.fill, centred && styles.tile, isRedo && styles.redo]}
       >
         <Row justify={centred ? "center" : "space-between"} style={beside && styles.fill}>
           <Moving move={cheers && "wiggle"}>
             <EmojiTile emoji={step.icon} size={picture} tone={isDone ? "card" : "neutral"}>
-              {isRedo && <EmojiTile round emoji="👀" size={picture * 0.45} style={styles.eyes} />}
+              {isRedo && <LookAgainMark size={picture * 0.45} style={styles.eyes} />}
             </EmojiTile>
           </Moving>
           {beside && label}
@@ -84,8 +82,9 @@ function variantOf({ isDone, isNext, isRedo }) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
+  tile: { paddingTop: space.xl, paddingBottom: space.lg },
   redo: { borderColor: colors.gold },
-  eyes: { position: "absolute", top: -space.sm, end: -space.sm, backgroundColor: colors.gold },
+  eyes: { position: "absolute", top: -space.sm, end: -space.sm },
   ring: {
     width: MARK,
     height: MARK,

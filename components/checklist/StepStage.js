@@ -10,8 +10,8 @@ import { useStepTimer } from "../../hooks/checklist/useStepTimer";
 import { useLayout } from "../../hooks/useLayout";
 import { Wren } from "../art";
 import { Burst, Moving } from "../celebrate";
-import { TickMark } from "../child";
-import { Emoji, EmojiTile, RoundButton, Touchable } from "../ui";
+import { LookAgainMark, TickMark } from "../child";
+import { Emoji, RoundButton, Touchable } from "../ui";
 import { TimerRing } from "./TimerRing";
 
 /** The one huge picture, which is the step's checkbox, between "go back" and "skip". */
@@ -33,9 +33,7 @@ export function StepStage({ runId, place }) {
         >
           <StepDisc key={step.id} runId={runId} step={step} size={size} />
           {state === "done" && <TickMark size={size / 4} style={styles.badge} />}
-          {state === "redo" && (
-            <EmojiTile round emoji="👀" tone="accent" size={size / 4} style={styles.badge} />
-          )}
+          {state === "redo" && <LookAgainMark size={size / 4} style={styles.badge} />}
         </Touchable>
       ) : (
         <Disc size={size} track="primary">

@@ -8,7 +8,7 @@ import { OfflineChip } from "../shell";
 import { useChildColumn } from "./useChildColumn";
 
 /** A band in the child's colour holding `header`. `tinted` colours the whole page; `overlay` covers it. */
-export function ChildBackdrop({ header, overlay, inTabs, tinted, testID, children }) {
+export function ChildBackdrop({ header, overlay, inTabs, tinted, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
@@ -20,7 +20,6 @@ export function ChildBackdrop({ header, overlay, inTabs, tinted, testID, childre
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      testID={testID}
       style={[styles.page, tinted && styles.tinted]}
     >
       <View style={[styles.band, tinted && styles.clear, sides, { paddingTop: insets.top }]}>

@@ -5,7 +5,7 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { isHandedIn } from "../../domain/runs";
 import { useLayout } from "../../hooks/useLayout";
-import { TickMark } from "../child";
+import { LookAgainMark, TickMark } from "../child";
 import { ChunkyCard, CoinPill, Emoji, EmojiTile, Icon, Meter, Row, Words } from "../ui";
 import { CardHeading } from "./CardHeading";
 import { StepPictures } from "./StepPictures";
@@ -55,8 +55,7 @@ function Badge({ status, coinValue }) {
   if (status === "later") return <CoinPill size="medium" amount={coinValue} />;
   if (status === "approved") return <TickMark size={BADGE} />;
   if (status === "submitted") return <EmojiTile round emoji="⏳" size={BADGE} tone="coin" />;
-  if (status === "sent_back")
-    return <EmojiTile round emoji="👀" size={BADGE} style={styles.eyes} />;
+  if (status === "sent_back") return <LookAgainMark size={BADGE} />;
   if (status === "ready") return <EmojiTile round emoji="🎉" size={BADGE} tone="soft" />;
   return (
     <View style={styles.go}>
@@ -67,7 +66,6 @@ function Badge({ status, coinValue }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1, justifyContent: "center" },
-  eyes: { backgroundColor: colors.gold },
   meter: { marginTop: space.xs },
   go: {
     alignItems: "center",

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DeleteButton, DiscardSheet } from "../editor";
+import { DiscardSheet } from "../editor";
 import { Button, Row, Words } from "../ui";
+import { DeleteEntry } from "./DeleteEntry";
 
 /** What became of unsaved writing, and the ways to throw it or the whole entry away. */
 export function EntryActions({ editor }) {
@@ -22,17 +23,5 @@ export function EntryActions({ editor }) {
       {!isNew && <DeleteEntry onDelete={editor.remove} />}
       <DiscardSheet exit={{ isAsking, stay: () => setAsking(false), discard }} />
     </>
-  );
-}
-
-export function DeleteEntry({ onDelete }) {
-  const { t } = useTranslation("diary");
-  return (
-    <DeleteButton
-      label={t("remove.label")}
-      title={t("remove.title")}
-      message={t("remove.message")}
-      onDelete={onDelete}
-    />
   );
 }

@@ -6,7 +6,7 @@ import { useRecord } from "../../hooks/useRecords";
 import { openEntry } from "../../services/keys";
 import { goBack } from "../../services/navigation";
 import { NotFound } from "../shell";
-import { DeleteEntry } from "./EntryActions";
+import { DeleteEntry } from "./DeleteEntry";
 import { EntryCard } from "./EntryCard";
 import { KeyNotice } from "./KeyNotice";
 

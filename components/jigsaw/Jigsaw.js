@@ -9,10 +9,10 @@ import { useJigsaw } from "../../hooks/puzzles/useJigsaw";
 import { useJigsawTable } from "../../hooks/puzzles/useJigsawTable";
 import { useLayout } from "../../hooks/useLayout";
 import { Confetti } from "../celebrate";
-import { Finish } from "./Finish";
 import { PlayHeader } from "./PlayHeader";
 import { Table } from "./Table";
 import { Tools } from "./Tools";
+import { WellDone } from "./WellDone";
 
 /** Playing again begins a round that exists only here until its first piece is placed. */
 export function Jigsaw({ puzzle, ...rest }) {
@@ -47,7 +47,7 @@ function Round({ puzzle, childId, round, title, onBack, onReplay }) {
           {table.layout && (
             <Table game={game} table={table} title={title}>
               {game.isWhole && (
-                <Finish
+                <WellDone
                   finishedOn={puzzle.finishedOn}
                   height={table.layout.tray.frame.height}
                   onReplay={onReplay}

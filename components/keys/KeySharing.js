@@ -71,5 +71,5 @@ function RecoveryBadge({ createdAt, isMissing, isOutdated }) {
   if (isOutdated) return <Pill tone="coin" label={t("recovery.outdated")} />;
   if (!createdAt) return null;
   const day = formatDay(dayOf(createdAt, timeZone), "dated");
-  return <Pill tone="good" icon={Check} label={t("recovery.made", { day })} />;
+  return <Pill tone="good" icon={Check} label={day} />;
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { space } from "../../design";
 import { formatDay } from "../../utils/format";
 import { TickMark } from "../child";
 import { PhotoTile } from "../photo";
 import { ChunkyCard, Column, Words } from "../ui";
-import { CardGrid } from "./PuzzleCards";
+import { CardGrid } from "./CardGrid";
 
 const TILTS = ["-1.5deg", "1.2deg", "0.8deg"];
 
@@ -46,9 +46,7 @@ function Snapshot({ puzzle, tilt, onPress }) {
       style={[styles.card, { transform: [{ rotate: tilt }] }]}
     >
       <PhotoTile uri={puzzle.uri}>
-        <View style={styles.tick}>
-          <TickMark size={32} />
-        </View>
+        <TickMark size={32} style={styles.tick} />
       </PhotoTile>
       <Column gap="none" style={styles.caption}>
         <Words variant="childLabel" center>

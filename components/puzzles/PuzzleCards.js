@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 
 import { sizes, space } from "../../design";
 import { cutPuzzle } from "../../domain/jigsaw/cut";
-import { useLayout } from "../../hooks/useLayout";
 import { WrenSays } from "../child";
 import { Ghost, PlacedPieces } from "../jigsaw";
 import { PhotoTile } from "../photo";
-import { ChunkyCard, CoinPill, Column, Grid, Meter, Pill, Row, Words } from "../ui";
+import { ChunkyCard, CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
+import { CardGrid } from "./CardGrid";
 import { Frost } from "./Frost";
 
 /** The puzzles to carry on with, to begin and to unlock, and a word about the last of them. */
@@ -26,11 +26,6 @@ export function PuzzleCards({ puzzles, onOpen }) {
       <WrenSays message={t(`tab.wren.${puzzles.at(-1)?.stage ?? "finished"}`)} />
     </>
   );
-}
-
-export function CardGrid(props) {
-  const { isWide, isShort } = useLayout();
-  return <Grid minWidth={isWide && !isShort ? 200 : 136} maxColumns={4} {...props} />;
 }
 
 function PuzzleCard({ puzzle, onPress }) {

@@ -5,7 +5,7 @@ import { motion } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Burst, Moving } from "../celebrate";
 import { PhotoTile } from "../photo";
-import { ChunkyButton, CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
+import { CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
 import { Frost } from "./Frost";
 
 const LARGEST_PHOTO = 280;
@@ -43,19 +43,5 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
         {isLocked ? outlook : t("offer.keep")}
       </Words>
     </Column>
-  );
-}
-
-/** Stays one button as the puzzle opens, so a double tap cannot skip the reveal. */
-export function UnlockButton({ puzzle, onUnlock, onPlay }) {
-  const { t } = useTranslation("puzzles");
-  if (puzzle.stage !== "locked") {
-    return <ChunkyButton large emoji="🧩" label={t("tab.play")} onPress={() => onPlay(puzzle)} />;
-  }
-  if (puzzle.coinsLeft < 0) {
-    return <ChunkyButton large disabled label={t("moreCoins", { count: -puzzle.coinsLeft })} />;
-  }
-  return (
-    <ChunkyButton large emoji="🔑" label={t("offer.unlock")} onPress={() => onUnlock(puzzle)} />
   );
 }

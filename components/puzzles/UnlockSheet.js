@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "../ui";
-import { PuzzleOffer, UnlockButton } from "./PuzzleOffer";
+import { PuzzleOffer } from "./PuzzleOffer";
+import { UnlockButton } from "./UnlockButton";
 
 export function UnlockSheet({ puzzle, onClose, ...actions }) {
   const { t } = useTranslation("puzzles");

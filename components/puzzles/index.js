@@ -1,4 +1,5 @@
 export { Album } from "./Album";
 export { PuzzleCards } from "./PuzzleCards";
-export { PuzzleOffer, UnlockButton } from "./PuzzleOffer";
+export { PuzzleOffer } from "./PuzzleOffer";
+export { UnlockButton } from "./UnlockButton";
 export { UnlockSheet } from "./UnlockSheet";

@@ -16,9 +16,8 @@ import { RewardRow } from "./RewardRow";
 export function RewardShelf({ shelf }) {
   const { t } = useTranslation("shop");
   const { items, starters } = shelf;
-  const [on, off] = [true, false].map((isOn) =>
-    items.filter(({ reward }) => reward.active === isOn),
-  );
+  const onSale = items.filter(({ reward }) => reward.active);
+  const switchedOff = items.filter(({ reward }) => !reward.active);
 
   return (
     <Column gap="lg">
@@ -27,11 +26,11 @@ export function RewardShelf({ shelf }) {
           <Blank compact pose="carrying" title={t("empty.title")} message={t("empty.message")} />
         </Card>
       )}
-      <Rewards title={t("rewards")} items={on} onOpen={shelf.open} />
+      <Rewards title={t("rewards")} items={onSale} onOpen={shelf.open} />
       {starters.length > 0 && (
         <Starters ideas={starters} onAdd={shelf.addIdea} onMore={shelf.add} />
       )}
-      <Rewards title={t("switchedOff")} items={off} onOpen={shelf.open} />
+      <Rewards title={t("switchedOff")} items={switchedOff} onOpen={shelf.open} />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLayout } from "../../hooks/useLayout";
 import { ChunkyCard, Column, Emoji, Grid, Pill, Row, Words } from "../ui";
-import { WeekDots } from "./WeekDots";
+import { StreakWeek } from "./StreakWeek";
 
 export function StreakCard({ current, best, toGo, week }) {
   const { t } = useTranslation("trophies");
@@ -23,7 +23,7 @@ export function StreakCard({ current, best, toGo, week }) {
             {best > current && <Pill tone="link" emoji="👑" label={t("best", { count: best })} />}
           </Column>
         </Row>
-        <WeekDots week={week} />
+        <StreakWeek week={week} />
       </Grid>
     </ChunkyCard>
   );

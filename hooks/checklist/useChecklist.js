@@ -5,12 +5,12 @@ import { NIL } from "uuid";
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
 import { isHandedIn, runIdOf } from "../../domain/runs";
 import { canOpenChecklist } from "../../domain/steps";
+import { useHasBecome } from "../child/useHasBecome";
 import { useChild } from "../useChild";
 import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
 import { useRecord } from "../useRecords";
 import { checklistActions } from "./checklistActions";
-import { useHasBecome } from "./useHasBecome";
 
 /** Holds nothing that a tick changes: each part follows its own slice of the run (see useSteps). */
 export function useChecklist() {
@@ -33,7 +33,7 @@ export function useChecklist() {
   }, [family, routineId, childId, date]);
 
   const isFinished = useFamilyState((state) => isHandedIn(state.tables.runs.get(opened.runId)));
-  const justFinished = useHasBecome(isFinished);
+  const isJustFinished = useHasBecome(isFinished);
 
   return useMemo(
     () => ({
@@ -42,13 +42,13 @@ export function useChecklist() {
       child,
       routine,
       isFinished,
-      justFinished,
+      isJustFinished,
       switchMode: () =>
         send("child.choose", { childId: child.id, oneStepMode: !child.oneStepMode }),
       // Not simply back: a reminder opens the checklist with no day behind it.
       leave: () => router.dismissTo(`/child/${child.id}`),
     }),
-    [opened, child, routine, isFinished, justFinished, family, send, play],
+    [opened, child, routine, isFinished, isJustFinished, family, send, play],
   );
 }
 

@@ -7,7 +7,7 @@ import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
 import { useRecord } from "../useRecords";
 
-export function useFinish({ runId, child, justFinished }) {
+export function useFinish({ runId, child, isJustFinished }) {
   const { t } = useTranslation("checklist");
   const { status, coinValue } = useRecord("runs", runId);
   const send = useCommand();
@@ -22,8 +22,8 @@ export function useFinish({ runId, child, justFinished }) {
     if (child.readAloud) sayAloud(`${title} ${coins}`);
   });
   useEffect(() => {
-    if (justFinished) celebrate();
-  }, [justFinished]);
+    if (isJustFinished) celebrate();
+  }, [isJustFinished]);
 
   return {
     title,

@@ -5,6 +5,7 @@ import { cutPuzzle } from "../../domain/jigsaw/cut";
 import { dealPieces, pieceToHint } from "../../domain/jigsaw/play";
 import { refilled } from "../../domain/jigsaw/tray";
 import { announce } from "../../services/announce";
+import { useHasBecome } from "../child/useHasBecome";
 import { useCommand } from "../useCommand";
 import { useFeedback } from "../useFeedback";
 import { useRemembered } from "../useRemembered";
@@ -28,8 +29,7 @@ export function useJigsaw({ puzzle, childId, round }) {
   const chosen = loose.includes(choice?.piece) ? choice : null;
 
   const isWhole = loose.length === 0;
-  const [wasOpenedWhole] = useState(isWhole);
-  const isJustFinished = isWhole && !wasOpenedWhole;
+  const isJustFinished = useHasBecome(isWhole);
   useEffect(() => {
     if (!isJustFinished) return;
     play("fanfare");

@@ -1,12 +1,11 @@
 import { useState } from "react";
 
-import { centredCrop } from "../../domain/jigsaw/crop";
 import { puzzleSchema } from "../../domain/schemas/shop";
-import { cropPhoto, pickPhoto } from "../../services/photoPicker";
 import { useCommand } from "../useCommand";
 import { useEditor } from "../useEditor";
 import { useAllowance } from "../usePlan";
-import { usePhotoQueue, usePhotoUri } from "./usePhotos";
+import { usePhotoDraft } from "./usePhotoDraft";
+import { usePhotoUri } from "./usePhotos";
 import { useSyncPhotosNow } from "./usePhotoSync";
 
 const BLANK = { title: "", pieces: 16, price: 10 };
@@ -51,38 +50,5 @@ export function usePuzzleEditor(puzzle) {
       editor.exit.leave();
       send("puzzle.delete", { id: editor.id });
     },
-  };
-}
-
-/** The photo being cropped. A pick that fails leaves the one before it in place. */
-function usePhotoDraft() {
-  const queue = usePhotoQueue();
-  const [draft, setDraft] = useState({});
-  const change = (changes) => setDraft((before) => ({ ...before, ...changes }));
-
-  async function pick(source) {
-    const { photo, problem } = await pickPhoto(source);
-    change({ problem, source, ...(photo && { photo, crop: centredCrop(photo) }) });
-  }
-
-  async function keepFor(puzzleId) {
-    if (!draft.photo) {
-      change({ problem: "missing" });
-      return false;
-    }
-    try {
-      await queue.add(puzzleId, await cropPhoto(draft.photo, draft.crop));
-      return true;
-    } catch {
-      change({ problem: "notKept" });
-      return false;
-    }
-  }
-
-  return {
-    ...draft,
-    pick,
-    setCrop: (crop) => change({ crop }),
-    keepFor,
   };
 }

@@ -6,7 +6,7 @@ import { RewardShelf, WaitingRewards } from "../../../components/shop";
 import { Button, Column, Grid, Page } from "../../../components/ui";
 import { useRewardShelf } from "../../../hooks/shop/useRewardShelf";
 
-export default function Shop() {
+export default function ShopScreen() {
   const { t } = useTranslation("shop");
   const shelf = useRewardShelf();
   return (

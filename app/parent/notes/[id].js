@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EntryGate, NoteEditor } from "../../../components/diary";
 import { Page } from "../../../components/ui";
 
-export default function Note() {
+export default function NoteScreen() {
   const { t } = useTranslation("diary");
   const { id } = useLocalSearchParams();
   return (

@@ -13,7 +13,7 @@ function write() {
   router.push(`${PATH}/new`);
 }
 
-export default function Notes() {
+export default function NotesScreen() {
   const { t } = useTranslation("diary");
   const { current } = useKeys();
   return (

@@ -1,5 +1,5 @@
 import { RewardEditor } from "../../../components/shop";
 
-export default function NewReward() {
+export default function NewRewardScreen() {
   return <RewardEditor />;
 }

@@ -5,7 +5,7 @@ import { DiaryInvitation, EmptyDiary, EntryList, MoodWeek } from "../../../../co
 import { useDiary } from "../../../../hooks/diary/useDiary";
 import { useLayout } from "../../../../hooks/useLayout";
 
-export default function Diary() {
+export default function DiaryScreen() {
   const { t } = useTranslation("diary");
   const { isWide } = useLayout();
   const diary = useDiary();

@@ -4,7 +4,7 @@ import { ChildPage } from "../../../../components/child";
 import { useDraggingSoon } from "../../../../components/dragging";
 import { Album, PuzzleCards, UnlockSheet } from "../../../../components/puzzles";
 import { Blank, Loading } from "../../../../components/ui";
-import { usePuzzlesTab } from "../../../../hooks/puzzles/useChildPuzzles";
+import { usePuzzlesTab } from "../../../../hooks/puzzles/usePuzzlesTab";
 
 export default function PuzzlesScreen() {
   useDraggingSoon();

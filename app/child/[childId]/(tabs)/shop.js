@@ -4,7 +4,7 @@ import { ChildPage } from "../../../../components/child";
 import { Checkout, RewardGrid, Tickets } from "../../../../components/shop";
 import { useChildShop } from "../../../../hooks/shop/useChildShop";
 
-export default function ChildShop() {
+export default function ChildShopScreen() {
   const { t } = useTranslation("shop");
   const { childId, rewards, chosen, choose, saveFor } = useChildShop();
   return (

@@ -5,7 +5,7 @@ import { ChildPage } from "../../../../components/child";
 import { DiaryEditor, EntryGate } from "../../../../components/diary";
 import { useDiary } from "../../../../hooks/diary/useDiary";
 
-export default function DiaryEntry() {
+export default function DiaryEntryScreen() {
   const { t } = useTranslation("diary");
   const { entryId } = useLocalSearchParams();
   const { childId, listPath } = useDiary();

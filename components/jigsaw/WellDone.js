@@ -13,7 +13,7 @@ const WORDS_HEIGHT = 190;
 const WREN = { smallest: 64, largest: 180 };
 
 /** Takes the emptied tray, of `height`. The wren gets whatever room the words leave. */
-export function Finish({ finishedOn, height, onReplay }) {
+export function WellDone({ finishedOn, height, onReplay }) {
   const { t } = useTranslation("puzzles");
   const { fontScale } = useLayout();
   const wrenSize = Math.min(height - WORDS_HEIGHT * fontScale, WREN.largest);
