@@ -1,15 +1,19 @@
-import { batched } from "./batched.js";
+import DataLoader from "dataloader";
 
 export function sessionQueries({ query }) {
   async function findParents(sessionIds) {
-    const parents = await query(
+    const found = await query(
       `SELECT sessions.id AS session_id, uid, family_id, epoch, version
        FROM sessions JOIN accounts USING (uid) LEFT JOIN families ON families.id = family_id
        WHERE sessions.id = ANY($1)`,
       [sessionIds],
     );
-    return new Map(parents.map((parent) => [parent.sessionId, parent]));
+    const bySession = new Map(found.map((parent) => [parent.sessionId, parent]));
+    return sessionIds.map((id) => bySession.get(id));
   }
+
+  // Requests that arrive together share one read, so the busier the server, the less each costs.
+  const parents = new DataLoader(findParents, { cache: false, batchScheduleFn: setImmediate });
 
   return {
     async create(id, uid) {
@@ -17,7 +21,7 @@ export function sessionQueries({ query }) {
     },
 
     /** Also gives the family's epoch and version, which is all that an idle poll needs. */
-    findParent: batched(findParents),
+    findParent: (sessionId) => parents.load(sessionId),
 
     /** False when the session has ended, or a newer refresh token has been used. */
     async advance(id, generation) {
