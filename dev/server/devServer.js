@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import { env } from "node:process";
 import { fileURLToPath } from "node:url";
 import express from "express";
 import pg from "pg";
@@ -25,10 +26,10 @@ pg.defaults.user ??= userInfo().username;
  * routes. With `memory` it needs no PostgreSQL. A fault at start rejects with one sentence.
  */
 export async function startDevServer({
-  port = 4000,
+  port = Number(env.PORT || 4000),
   host = "127.0.0.1",
   databaseUrl,
-  mediaDir = fileURLToPath(new URL("../../media", import.meta.url)),
+  mediaDir = env.MEDIA_DIR || fileURLToPath(new URL("../../media", import.meta.url)),
   memory = false,
   webRoot,
   quiet = false,

@@ -3,12 +3,8 @@ import closeWithGrace from "close-with-grace";
 import { exitWith } from "../../server/exitWith.js";
 import { startDevServer } from "./devServer.js";
 
-const { PORT, HOST, MEDIA_DIR } = env;
-
 const server = await startDevServer({
-  port: PORT ? Number(PORT) : undefined,
-  host: HOST || undefined,
-  mediaDir: MEDIA_DIR || undefined,
+  host: env.HOST || undefined,
   memory: argv.includes("--memory"),
 }).catch(exitWith);
 
