@@ -88,7 +88,10 @@ describe("APNs", () => {
 
   test("a token is gone after 410, and kept after BadDeviceToken", async () => {
     expect(await send("uninstalled")).toBe("gone");
-    await expect(send("of-another-environment")).rejects.toThrow("BadDeviceToken");
+    await expect(send("of-another-environment")).rejects.toMatchObject({
+      code: "BadDeviceToken",
+      message: expect.stringContaining("BadDeviceToken"),
+    });
   });
 
   test("a token stays one part of the path", async () => {

@@ -1,5 +1,6 @@
 import { decodeJwt, importPKCS8, SignJWT } from "jose";
 import { appId, isConfigured, readKeySetting, VENDOR_TIMEOUT_MS } from "../serviceSettings.js";
+import { VendorError } from "../vendorError.js";
 import { createIdTokenVerifier } from "./idToken.js";
 
 const APPLE = "https://appleid.apple.com";
@@ -35,7 +36,7 @@ export function createAppleIdentity(env, fetch) {
 
     const { error } = response.status === 400 ? await response.json() : {};
     if (error === "invalid_grant") return null;
-    throw new Error(`Apple refused ${path}: ${error ?? response.status}`);
+    throw new VendorError(`Apple refused ${path}`, error ?? response.status);
   }
 
   async function verify(credential) {

@@ -1,5 +1,6 @@
 import apn from "@parse/node-apn";
 import { appId, isConfigured, readKeySetting, VENDOR_TIMEOUT_MS } from "../serviceSettings.js";
+import { VendorError } from "../vendorError.js";
 
 const KEEP_TRYING_SECONDS = 24 * 60 * 60;
 
@@ -38,7 +39,7 @@ export function createApns(env, connection) {
     // BadDeviceToken is not "gone": a good token gets it too when APNS_ENVIRONMENT is wrong.
     const [{ status, response, error }] = failed;
     if (status === 410) return "gone";
-    throw new Error(`APNs did not take the alert: ${response?.reason ?? error?.message ?? status}`);
+    throw new VendorError("APNs did not take the alert", response?.reason ?? status ?? error?.code);
   }
 
   function close() {

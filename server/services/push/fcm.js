@@ -1,5 +1,6 @@
 import { openGoogleAccount } from "../googleAccount.js";
 import { isConfigured } from "../serviceSettings.js";
+import { VendorError } from "../vendorError.js";
 
 const SETTING = "FCM_SERVICE_ACCOUNT_FILE";
 
@@ -32,7 +33,7 @@ export function createFcm(env, { fetch, wait }) {
       // A bare 404 can also mean a wrong project, which says nothing about the token.
       const details = error.response?.data?.error?.details ?? [];
       if (details.some(({ errorCode }) => errorCode === "UNREGISTERED")) return "gone";
-      throw new Error(`FCM did not take the alert: ${error.status ?? error.message}`);
+      throw new VendorError("FCM did not take the alert", error.status ?? error.code);
     }
   }
 

@@ -1,6 +1,7 @@
 import { Status } from "@apple/app-store-server-library";
 import { PREMIUM_PRODUCT_ID } from "../../../domain/storeProduct.js";
 import { isConfigured } from "../serviceSettings.js";
+import { VendorError } from "../vendorError.js";
 import { openAppStoreClients } from "./appStoreClient.js";
 
 const SETTINGS = [
@@ -61,6 +62,9 @@ async function fetchLatest(api, transactionId) {
       .find(({ originalTransactionId }) => originalTransactionId === transactionId);
   } catch (error) {
     if (error.httpStatusCode === 404) return null;
-    throw new Error(`The App Store gave no answer: ${error.httpStatusCode ?? error.message}`);
+    throw new VendorError(
+      "The App Store gave no answer",
+      error.httpStatusCode ?? error.cause?.code,
+    );
   }
 }

@@ -1,6 +1,7 @@
 import { PREMIUM_PRODUCT_ID } from "../../../domain/storeProduct.js";
 import { openGoogleAccount } from "../googleAccount.js";
 import { appId, isConfigured } from "../serviceSettings.js";
+import { VendorError } from "../vendorError.js";
 
 const SETTING = "PLAY_SERVICE_ACCOUNT_FILE";
 const APPLICATIONS = "https://androidpublisher.googleapis.com/androidpublisher/v3/applications";
@@ -18,7 +19,7 @@ export function createPlayStore(env, fetch) {
       return await account.request({ url: purchases + path, ...options });
     } catch (error) {
       // The library's error holds the whole request, purchase token included.
-      throw new Error(`Google Play gave no answer: ${error.status ?? error.message}`);
+      throw new VendorError("Google Play gave no answer", error.status ?? error.code);
     }
   }
 
