@@ -1,8 +1,7 @@
-import { HOUR_MS } from "./days.js";
+import { HOUR_MS, MINUTE_MS } from "./days.js";
 import { canMarkDone, canUndo, stepsLeft } from "./runs.js";
 
 const RECENT_MS = 3 * 24 * HOUR_MS;
-const MINUTE_MS = 60_000;
 
 /**
  * What a parent has to decide, oldest first, and what was decided lately, newest first. An item is

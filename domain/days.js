@@ -8,7 +8,8 @@ import { startOfWeek } from "date-fns/startOfWeek";
 // A day is "YYYY-MM-DD" and a month "YYYY-MM", so both compare and sort as plain strings.
 
 export const MINUTES_A_DAY = 24 * 60;
-export const HOUR_MS = 60 * 60 * 1000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 export function dayOf(instant, timeZone) {
@@ -62,7 +63,7 @@ export function lastDayOf(month) {
   return dayIn(month, getDaysInMonth(noonOf(dayIn(month, 1))));
 }
 
-export function addMonths(month, count) {
+function addMonths(month, count) {
   return monthOf(toDay(addCalendarMonths(noonOf(dayIn(month, 1)), count)));
 }
 

@@ -14,6 +14,7 @@ export const LIMITS = {
   bodyBytes: 1_000_000,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 50_000_000,
+  storedImageSide: 1200,
 };
 
 export const PIECE_COUNTS = [9, 16, 25];

@@ -2,7 +2,7 @@ import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { addDays, dayOf } from "./days.js";
 import { isHandedIn } from "./runs.js";
 import { isListed, listed } from "./tables.js";
-import { buildTimeline } from "./timeline.js";
+import { timelineFromTables } from "./timeline.js";
 
 // iOS keeps this many pending notifications, and drops the rest without a word.
 const MOST_PENDING = 64;
@@ -15,20 +15,15 @@ const DAYS_AHEAD = 2 * 365;
  * which a routine is already done. The last has nothing due: it asks for the app to be opened, so
  * that more can be planned.
  */
-export function planReminders({ timeZone, children, routines, daysOff, history }, now) {
+export function planReminders(tables, now) {
+  const [{ timeZone }] = tables.families.values();
   const today = dayOf(now, timeZone);
-  const reminding = listed(routines).filter(hasReminder);
-  const schedules = listed(children)
+  const reminding = listed(tables.routines.values()).filter(hasReminder);
+  const schedules = listed(tables.children.values())
     .filter((child) => reminding.some((routine) => routine.childIds.includes(child.id)))
     .map((child) => ({
       child,
-      timeline: buildTimeline({
-        childId: child.id,
-        routines: reminding,
-        daysOff: daysOff.filter(({ childId }) => childId === child.id),
-        history: history.filter(({ childId }) => childId === child.id),
-        today,
-      }),
+      timeline: timelineFromTables({ ...tables, routines: reminding }, child.id, today),
     }));
   if (schedules.length === 0) return [];
 

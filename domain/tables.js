@@ -31,6 +31,10 @@ export function isKeptOnDevice(table, record, now) {
   return Date.parse(now) - Date.parse(record.updatedAt) <= WHOLE_RECORD_DAYS * 24 * HOUR_MS;
 }
 
+export function recordsOfChild(table, childId) {
+  return [...table.values()].filter((record) => record.childId === childId);
+}
+
 /** Children, routines, rewards or puzzles that are not deleted, oldest first. */
 export function listed(records) {
   return [...records].filter(isListed).sort((a, b) => a.position - b.position);

@@ -4,6 +4,7 @@ import { mentionsRoutine, readMoves, readRuns } from "./history.js";
 import { byStartTime } from "./routines.js";
 import { isHandedIn, isSentBack } from "./runs.js";
 import { periodNames, periodOn } from "./schedule.js";
+import { recordsOfChild } from "./tables.js";
 
 const NOTHING_RECORDED = { runs: [], moves: [] };
 
@@ -38,6 +39,17 @@ export function buildTimeline({ childId, routines, daysOff, history, today }) {
     dayAt,
     daysIn: (from, to) => eachDay(from, to).map(dayAt),
   };
+}
+
+/** The same, from the whole family's tables. */
+export function timelineFromTables({ routines, daysOff, history }, childId, today) {
+  return buildTimeline({
+    childId,
+    today,
+    routines: [...routines.values()],
+    daysOff: recordsOfChild(daysOff, childId),
+    history: recordsOfChild(history, childId),
+  });
 }
 
 function wasEverTheirs(routine, childId, history) {

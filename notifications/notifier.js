@@ -1,7 +1,8 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import { i18n } from "../locales";
+import { openSystemSettings } from "../services/systemSettings";
 import { createReconciler } from "./reconciler";
 import { isPush, listenForTaps } from "./taps";
 
@@ -28,7 +29,7 @@ export function createNotifier() {
   return {
     permission,
     askPermission,
-    openSettings: () => Linking.openSettings(),
+    openSettings: openSystemSettings,
     setPending: createReconciler({
       schedule,
       cancel: Notifications.cancelScheduledNotificationAsync,

@@ -5,15 +5,7 @@ import { formatList } from "../utils/format";
 
 /** The notifications that a family's records call for. `clockOffset` is how slow the device is. */
 export function remindersFor(tables, { now, clockOffset }) {
-  const [{ timeZone }] = tables.families.values();
-  const records = {
-    timeZone,
-    children: [...tables.children.values()],
-    routines: [...tables.routines.values()],
-    daysOff: [...tables.daysOff.values()],
-    history: [...tables.history.values()],
-  };
-  return planReminders(records, now).map(({ at, due }) => ({
+  return planReminders(tables, now).map(({ at, due }) => ({
     id: at,
     at: Date.parse(at) - clockOffset,
     ...wordsFor(due),

@@ -49,7 +49,6 @@ const settingsSchema = z.object({
 export function readSettings(env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const { data, error } = settingsSchema.safeParse(given);
-  if (error)
-    throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join("\n"));
-  return data;
+  if (data) return data;
+  throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join("\n"));
 }

@@ -10,8 +10,6 @@ import { cropSquare } from "../domain/jigsaw/crop";
 import { LIMITS } from "../domain/limits";
 import { uprightSizeOf } from "./photoSize";
 
-const LONGEST_SIDE = 1200;
-
 /**
  * Asks for a photo from the "library" or the "camera". Resolves to { photo }, to { problem } with
  * the reason that there is none, or to neither when the parent changed their mind.
@@ -38,7 +36,8 @@ export async function pickPhoto(source) {
 export async function cropPhoto(photo, crop) {
   const square = cropSquare(photo, crop);
   const context = ImageManipulator.manipulate(photo.uri).crop(square);
-  if (square.width > LONGEST_SIDE) context.resize({ width: LONGEST_SIDE, height: LONGEST_SIDE });
+  const side = LIMITS.storedImageSide;
+  if (square.width > side) context.resize({ width: side, height: side });
   if (crop.turns > 0) context.rotate(crop.turns * 90);
   const image = await context.renderAsync();
   // As a JPEG, whatever is transparent would turn black. The server lays it on white.

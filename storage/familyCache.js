@@ -74,8 +74,9 @@ export function createFamilyCache({ keyValue, documents }) {
   function dirtyShardsOf(tables) {
     const records = new Map([...dirty].map((shard) => [shard, []]));
     for (const table of new Set([...dirty].map(tableOf))) {
-      for (const record of tables[table].values())
+      for (const record of tables[table].values()) {
         records.get(shardOf(table, record))?.push(record);
+      }
     }
     return records;
   }

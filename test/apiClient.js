@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { dayOf, EVERY_WEEKDAY } from "../domain/days.js";
+import { runIdOf } from "../domain/runs.js";
 import { fakeIdToken } from "./fakes/identity.js";
 
 /** Plain HTTP calls to a server. Each resolves to `{ status, headers, body, code }`. */
@@ -54,8 +55,12 @@ export function apiClient({ url, clock = { now: () => new Date() } }, session = 
   return client;
 }
 
+export function newLogin() {
+  return { email: `${randomUUID()}@example.com`, password: "a long password" };
+}
+
 /** A signed-in parent with no family. Without a password, which spares the slow hash. */
-export async function newParent(server, { email = `${randomUUID()}@example.com`, password } = {}) {
+export async function newParent(server, { email = newLogin().email, password } = {}) {
   const idToken = fakeIdToken({ provider: "google", subject: randomUUID(), email });
   const { body } = await (password
     ? apiClient(server).post("/auth/register", { email, password })
@@ -115,7 +120,7 @@ export async function newFamily(server, credentials) {
     child,
     routine,
     today,
-    runId: `${routine.id}:${child.id}:${date}`,
+    runId: runIdOf(today),
     ticks,
     submit: () => owner.send(...ticks(), owner.mutation("run.submit", today)),
     give: (amount) => owner.run("coins.adjust", { childId: child.id, amount, reason: "Birthday" }),

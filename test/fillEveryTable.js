@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "../domain/days.js";
 
-export const AWKWARD_TEXT = 'Зубы, "bed"/🛏 {NULL} \\ \'); --';
+const AWKWARD_TEXT = 'Зубы, "bed"/🛏 {NULL} \\ \'); --';
 
 /** Lives three more days of a `newFamily`, after which every synced table has a record. */
 export async function fillEveryTable(server, { run, child, routine, today, runId }) {
@@ -15,7 +15,7 @@ export async function fillEveryTable(server, { run, child, routine, today, runId
   await run("run.reject", { runId, round: 0, note: AWKWARD_TEXT, stepIds: [routine.steps[0].id] });
   await run("run.submit", today);
   for (const offset of [1, 2, 3]) {
-    server.passMinutes(24 * 60);
+    server.passDays(1);
     await run("run.markDone", { ...today, date: addDays(today.date, offset) });
   }
 

@@ -1,18 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { countStreak } from "../domain/streaks.js";
-import { buildTimeline } from "../domain/timeline.js";
+import { timelineFromTables } from "../domain/timeline.js";
 import { beginTransaction, emptyTables } from "../sync/memoryTables.js";
 import { familyActions } from "./familyActions.js";
 
 export const FAR_FUTURE = "2099-01-01T00:00:00.000Z";
 
-/**
- * A premium family in memory, with a clock that stands still until it is set. It starts early on
- * Monday 2027-01-04 unless `createdAt` says otherwise.
- */
-export function createMemoryFamily(fields) {
-  const record = {
+export function familyRecord(fields) {
+  return {
     id: randomUUID(),
     name: "Test",
     ownerUid: randomUUID(),
@@ -24,6 +20,14 @@ export function createMemoryFamily(fields) {
     createdAt: "2027-01-04T00:00:00.000Z",
     ...fields,
   };
+}
+
+/**
+ * A premium family in memory, with a clock that stands still until it is set. It starts early on
+ * Monday 2027-01-04 unless `createdAt` says otherwise.
+ */
+export function createMemoryFamily(fields) {
+  const record = familyRecord(fields);
   const ledger = [];
   let tables = { ...emptyTables(), families: new Map([[record.id, record]]) };
   let now = record.createdAt;
@@ -51,16 +55,7 @@ export function createMemoryFamily(fields) {
     now: () => now,
   });
 
-  function timeline(child) {
-    const { list } = beginTransaction(tables);
-    return buildTimeline({
-      childId: child.id,
-      today: actions.today(),
-      routines: list("routines"),
-      daysOff: list("daysOff", child.id),
-      history: list("history", child.id),
-    });
-  }
+  const timeline = (child) => timelineFromTables(tables, child.id, actions.today());
 
   return {
     ...actions,

@@ -5,7 +5,7 @@ import { TABLES } from "../domain/tables.js";
 import { grantPremium } from "../server/family/premium.js";
 import { newParent } from "./apiClient.js";
 import { familyActions } from "./familyActions.js";
-import { createMemoryFamily, FAR_FUTURE } from "./memoryFamily.js";
+import { createMemoryFamily, familyRecord, FAR_FUTURE } from "./memoryFamily.js";
 
 export const PIN = DEMO_PIN;
 
@@ -21,19 +21,17 @@ export async function createServerFamily(
   const now = () => server.clock.now().toISOString();
   const familyId = crypto.randomUUID();
   const transact = (work) => server.store.withFamily(familyId, work);
-  await server.store.families.create({
-    id: familyId,
-    ownerUid: owner.user.uid,
-    name: "Test",
-    pinHash: bcrypt.hashSync(PIN, 4),
-    premiumUntil: null,
-    timeZone,
-    weekStartsOn: 1,
-    keyVersion: 1,
-    keyCheck: null,
-    createdAt: createdAt ?? now(),
-    ...fields,
-  });
+  await server.store.families.create(
+    familyRecord({
+      id: familyId,
+      ownerUid: owner.user.uid,
+      pinHash: bcrypt.hashSync(PIN, 4),
+      premiumUntil: null,
+      timeZone,
+      createdAt: createdAt ?? now(),
+      ...fields,
+    }),
+  );
   const setPremium = (until) => grantPremium(server.store, familyId, until);
   if (premium) await setPremium(FAR_FUTURE);
 

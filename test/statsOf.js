@@ -2,12 +2,12 @@ import { datedTrophies } from "../domain/stats/lines.js";
 import { overviewOf } from "../domain/stats/overview.js";
 import { spanAround } from "../domain/stats/spans.js";
 import { viewOf } from "../domain/stats/view.js";
+import { recordsOfChild } from "../domain/tables.js";
 
 /** What the Stats screens would read for a child of a memory family, as it is now. */
 export function statsOf(family, child, settings) {
   const view = viewOf(family.timeline(child), { weekStartsOn: 1, isPremium: true, ...settings });
   const { routines, purchases, trophies } = family.tables();
-  const own = [...trophies.values()].filter(({ childId }) => childId === child.id);
   const span = (kind, day = view.today) => spanAround(view, kind, day);
   return {
     view,
@@ -15,7 +15,7 @@ export function statsOf(family, child, settings) {
     sources: {
       routines,
       purchases,
-      trophies: datedTrophies(own, family.timeZone),
+      trophies: datedTrophies(recordsOfChild(trophies, child.id), family.timeZone),
       balance: family.balance(child),
     },
     overview: (...which) => overviewOf(view, span(...which)),

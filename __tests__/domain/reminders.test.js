@@ -10,11 +10,7 @@ async function familyWithReminder(reminderTime = "18:00", fields) {
   return { family, ava, routine };
 }
 
-function plan({ tables, timeZone, now }) {
-  const lists = Object.entries(tables()).map(([name, records]) => [name, [...records.values()]]);
-  return planReminders({ ...Object.fromEntries(lists), timeZone }, now());
-}
-
+const plan = ({ tables, now }) => planReminders(tables(), now());
 const times = (family) => plan(family).map(({ at }) => at.slice(0, 16));
 const whoIsDue = ({ due }) =>
   due.map(({ routine, children }) => [routine.title, ...children.map(({ name }) => name)]);

@@ -5,8 +5,6 @@ import { newFamily } from "../../test/apiClient.js";
 import { fillEveryTable } from "../../test/fillEveryTable.js";
 import { BOTH_STORES, serverForTests } from "../../test/serverForTests.js";
 
-const DAY = 24 * 60;
-
 describe.each(BOTH_STORES)("GET /sync, on %s", (_, options) => {
   const server = serverForTests(options);
 
@@ -89,9 +87,9 @@ describe.each(BOTH_STORES)("GET /sync, on %s", (_, options) => {
     const statuses = async (table) =>
       (await family.records(table)).map(({ status }) => status).sort();
 
-    server.passMinutes(34 * DAY);
+    server.passDays(34);
     expect(await statuses("purchases")).toEqual(["fulfilled", "pending"]);
-    server.passMinutes(2 * DAY);
+    server.passDays(2);
     expect(await statuses("purchases")).toEqual(["pending"]);
     expect(await statuses("runs")).toEqual(["submitted"]);
   });

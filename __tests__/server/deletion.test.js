@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { expect, test } from "@jest/globals";
-import sharp from "sharp";
 import { apiClient, newCoParent, newFamily } from "../../test/apiClient.js";
 import { fakeIdToken } from "../../test/fakes/identity.js";
 import { FAKE_STORE, fakeReceipt } from "../../test/fakes/receipts.js";
 import { fillEveryTable } from "../../test/fillEveryTable.js";
 import { serverForTests } from "../../test/serverForTests.js";
+import { quarteredPhoto } from "../../test/testPhotos.js";
 
 const server = serverForTests();
 
@@ -14,11 +14,8 @@ test("after the owner deletes the account, no row and no file names the family",
   const [family, neighbours] = [await newFamily(server), await newFamily(server)];
   const partner = await newCoParent(server, family);
   const { puzzleId } = await fillEveryTable(server, family);
-  const photo = await sharp({ create: { width: 9, height: 9, channels: 3, background: "red" } })
-    .png()
-    .toBuffer();
   const receipt = fakeReceipt({ purchaseId: randomUUID(), expiresAt: "2028-01-01T00:00:00.000Z" });
-  await family.upload(puzzleId, photo);
+  await family.upload(puzzleId, await quarteredPhoto());
   await family.post("/billing/receipts", { store: FAKE_STORE, receipt });
   await family.post("/devices", { id: randomUUID(), pushToken: "owners-phone", platform: "ios" });
   await family.post("/family/invites");

@@ -124,7 +124,7 @@ test("a read-only puzzle takes its first picture, but not another", async () => 
   await family.post("/dev/premium", { until: "2027-01-05T00:00:00Z" });
   await family.addPuzzle();
   const third = await family.addPuzzle();
-  server.passMinutes(24 * 60);
+  server.passDays(1);
 
   const upload = async () => (await family.upload(third.id, await quarteredPhoto())).status;
   expect([await upload(), await upload()]).toEqual([200, 402]);

@@ -103,7 +103,8 @@ describe("checking a subscription again", () => {
     const { family } = await subscribeThenChange(refundedAt);
     const refresh = jest.spyOn(server.receipts, "refresh").mockRejectedValue(new Error("Down"));
 
-    server.passMinutes(7 * 24 * 60 + 1);
+    server.passDays(7);
+    server.passMinutes(1);
     await keepHouse(server);
     expect(await premiumUntil(family)).toBe(FEBRUARY);
 

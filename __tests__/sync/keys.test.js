@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { expect, test } from "@jest/globals";
 
 import { claimKeys, offerKeys } from "../../services/keys/codes.js";
 import { createFamilyKey, keyringOf } from "../../services/keys/keyring.js";
 import { fingerprintOf } from "../../services/keys/sealing.js";
+import { newLogin } from "../../test/apiClient.js";
 import { createNodeDevice, OFFLINE, syncInTurn } from "../../test/nodeDevice.js";
 import { createServerFamily } from "../../test/serverFamily.js";
 import { serverForTests } from "../../test/serverForTests.js";
@@ -11,7 +11,7 @@ import { serverForTests } from "../../test/serverForTests.js";
 const server = serverForTests();
 
 async function familyWithDevices(count) {
-  const login = { email: `${randomUUID()}@example.com`, password: "a long password" };
+  const login = newLogin();
   const family = await createServerFamily(server, login);
   const devices = Array.from({ length: count }, () => createNodeDevice(server, family));
   return { login, devices: await Promise.all(devices) };

@@ -9,7 +9,6 @@ import { createNodeDevice, OFFLINE } from "../../test/nodeDevice.js";
 import { createServerFamily } from "../../test/serverFamily.js";
 import { serverForTests } from "../../test/serverForTests.js";
 
-const DAY_MINUTES = 24 * 60;
 const server = serverForTests();
 let family, ava, morning, device;
 
@@ -97,7 +96,7 @@ test("old runs leave the device unless they still wait, and history keeps them",
   await family.finish(waiting, ava);
   await device.sync();
 
-  server.passMinutes(36 * DAY_MINUTES);
+  server.passDays(36);
   await family.giveCoins(ava, 1);
   await device.sync();
   await device.restart();

@@ -1,13 +1,11 @@
-import { randomUUID } from "node:crypto";
 import { expect, test } from "@jest/globals";
 
-import { newCoParent } from "../../test/apiClient.js";
+import { newCoParent, newLogin } from "../../test/apiClient.js";
 import { createNodeDevice } from "../../test/nodeDevice.js";
 import { createServerFamily } from "../../test/serverFamily.js";
 import { serverForTests } from "../../test/serverForTests.js";
 
 const server = serverForTests();
-const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: "a long password" });
 
 async function spoilTokens(device, family, tokens) {
   await device.disk.secrets.setItem("session", JSON.stringify({ ...family.session, ...tokens }));

@@ -1,4 +1,4 @@
-import { daysBetween, eachDay, minutesOf } from "../../domain/days.js";
+import { daysBetween, eachDay, MINUTE_MS, minutesOf } from "../../domain/days.js";
 import { covers } from "../../domain/daysOff.js";
 import { pickOne } from "../../domain/random.js";
 import { isDue } from "../../domain/schedule.js";
@@ -54,5 +54,5 @@ async function treat(family, child, date, reward) {
 }
 
 function timeAfter(time, minutes) {
-  return new Date((minutesOf(time) + minutes) * 60_000).toISOString().slice(11, 16);
+  return new Date((minutesOf(time) + minutes) * MINUTE_MS).toISOString().slice(11, 16);
 }

@@ -7,7 +7,7 @@ import { day, text } from "./fields.js";
 // The server sees none of this, so only devices can check it.
 
 export const KEY_CODE_BYTES = 20;
-export const KEY_CODE_LENGTH = (KEY_CODE_BYTES * 8) / 5;
+const KEY_CODE_LENGTH = (KEY_CODE_BYTES * 8) / 5;
 
 const choice = z.string().nullable().default(null);
 

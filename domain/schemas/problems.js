@@ -15,7 +15,6 @@ const PROBLEMS = {
   badEmail: "is not an e-mail address",
   badDate: "is not a day from 2000 to 2099, written YYYY-MM-DD",
   badTime: "is not a time written HH:mm",
-  badEmoji: "is not an emoji",
   endBeforeStart: "is before the first day",
   invalid: "is not valid",
 };

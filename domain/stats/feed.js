@@ -3,7 +3,7 @@ import { linesOf } from "./lines.js";
 import { spendingOf } from "./spending.js";
 import { netCoins, tally } from "./tally.js";
 
-export const FEED_FILTERS = {
+const FEED_FILTERS = {
   everything: () => true,
   in: (line) => line.coins > 0,
   out: (line) => line.coins < 0,

@@ -41,9 +41,11 @@ export function accountRoutes(context) {
 
   router.post("/account/verify", signedIn, async (req, res) => {
     const account = await accountOf(req);
-    if (req.body?.provider)
+    if (req.body?.provider) {
       await demandIdentity(account, parseInput(identityProofSchema, req.body));
-    else await demandPassword(account, parseInput(passwordProofSchema, req.body).password);
+    } else {
+      await demandPassword(account, parseInput(passwordProofSchema, req.body).password);
+    }
     res.status(204).end();
   });
 

@@ -3,6 +3,7 @@ import { addHours } from "date-fns/addHours";
 import { Router } from "express";
 import { z } from "zod/v3";
 import { typedCode } from "../../domain/schemas/account.js";
+import { joinSchema } from "../../domain/schemas/accountForms.js";
 import { newFamilySchema } from "../../domain/schemas/family.js";
 import { parseInput, uuid } from "../../domain/schemas/fields.js";
 import { guess } from "../accounts/attempts.js";
@@ -12,7 +13,6 @@ import { removeParent } from "../family/parents.js";
 
 const INVITE_HOURS = 72;
 
-const joinSchema = z.object({ code: typedCode });
 const parentSchema = z.object({ uid: uuid });
 
 export function familyRoutes(context) {

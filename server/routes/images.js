@@ -1,6 +1,6 @@
 import { Router } from "express";
 import multer from "multer";
-import { findListed, putWithinPlan } from "../../domain/commands/helpers/records.js";
+import { checkFreeLimit, findListed } from "../../domain/commands/helpers/records.js";
 import { LIMITS } from "../../domain/limits.js";
 import { idOnly, parseInput } from "../../domain/schemas/fields.js";
 import { ApiError } from "../apiError.js";
@@ -19,7 +19,8 @@ function receiveImage(req, res, next) {
 
 async function checkEditable(tx, puzzle, now) {
   const family = await tx.get("families", puzzle.familyId);
-  await putWithinPlan(tx, "puzzles", { record: puzzle, before: puzzle }, { family, now });
+  const puzzles = await tx.list("puzzles");
+  checkFreeLimit("puzzles", puzzles, { record: puzzle, before: puzzle }, { family, now });
 }
 
 export function imageRoutes({ store, media, clock, inFamily }) {

@@ -1,6 +1,7 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { Router } from "express";
-import { credentialsSchema, typedCode } from "../../domain/schemas/account.js";
+import { typedCode } from "../../domain/schemas/account.js";
+import { resetRequestSchema, resetSchema } from "../../domain/schemas/accountForms.js";
 import { parseInput } from "../../domain/schemas/fields.js";
 import { countAttempt, forgetAttempts, guess } from "../accounts/attempts.js";
 import { hashPassword } from "../accounts/passwords.js";
@@ -9,9 +10,6 @@ import { startSession } from "../accounts/sessions.js";
 import { ApiError } from "../apiError.js";
 
 const CODE_MINUTES = 15;
-
-const forgotSchema = credentialsSchema.pick({ email: true });
-const resetSchema = credentialsSchema.extend({ code: typedCode });
 
 export function passwordResetRoutes(context) {
   const { store, secrets, clock, mailer, background } = context;
@@ -33,7 +31,7 @@ export function passwordResetRoutes(context) {
       to: email,
       subject: "Your Pennywren password code",
       text: [
-        `Type this code in Pennywren to choose a new password:`,
+        "Type this code in Pennywren to choose a new password:",
         code,
         `It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, nothing has changed.`,
       ].join("\n\n"),
@@ -49,7 +47,7 @@ export function passwordResetRoutes(context) {
   }
 
   router.post("/auth/forgot", (req, res) => {
-    const { email } = parseInput(forgotSchema, req.body);
+    const { email } = parseInput(resetRequestSchema, req.body);
     // Not awaited, so that not even the time taken shows whether the address has an account.
     if (mailer) background.run("mailing a reset code", () => mailCode(email));
     res.status(204).end();

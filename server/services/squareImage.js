@@ -3,8 +3,6 @@ import sharp from "sharp";
 import { LIMITS } from "../../domain/limits.js";
 import { ApiError } from "../apiError.js";
 
-const LONGEST_SIDE = 1200;
-
 // How a JPEG, a PNG and a WebP begin. Nothing else, such as an SVG, reaches a decoder.
 const SIGNATURES = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
@@ -27,7 +25,7 @@ export async function toSquareJpeg(bytes) {
 
   // The crop alone decodes only the middle, and would miss a file that is cut off below it.
   const whole = image.clone().resize(64, 64, { fit: "fill" }).raw();
-  const side = Math.min(width, height, LONGEST_SIDE);
+  const side = Math.min(width, height, LIMITS.storedImageSide);
   const square = image
     .rotate()
     .resize(side, side)

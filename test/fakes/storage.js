@@ -5,7 +5,7 @@ const VALUE_LIMIT = 2_000_000;
  * AsyncStorage in memory, with the limits of the tightest platform: 5 MB in all, a value over 2 MB
  * cannot be read back, and `multiSet` is not atomic. `beforeWrite` may throw to fail one write.
  */
-export function createFakeStorage({ limit = TOTAL_LIMIT } = {}) {
+function createFakeStorage({ limit = TOTAL_LIMIT } = {}) {
   const values = new Map();
 
   const storage = {

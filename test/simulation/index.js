@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { createSettableClock } from "../../dev/server/clock.js";
+import { enterFamily } from "../../services/enterFamily.js";
 import { apiClient } from "../apiClient.js";
 import { fakeIdToken } from "../fakes/identity.js";
+import { FAR_FUTURE } from "../memoryFamily.js";
 import { newChild, newPuzzle, newReward, newRoutine } from "./commands.js";
 import { createSimulatedDevice } from "./device.js";
 import { createDice } from "./dice.js";
@@ -32,17 +34,15 @@ async function createWorld(servers, seed) {
   const {
     body: { familyId },
   } = await observer.post("/family", { name: "Larks", pinHash: "hash", timeZone: "Europe/Berlin" });
-  await observer.post("/dev/premium", { until: "2099-01-01T00:00:00.000Z" });
+  await observer.post("/dev/premium", { until: FAR_FUTURE });
 
   const devices = [];
   for (const parent of [owner, owner, partner]) {
     const device = await createSimulatedDevice({ network, clock, dice });
     await device.session().signIn("/auth/google", proofOf(parent));
     if (parent === partner) {
-      await device
-        .session()
-        .api.post("/family/join", (await observer.post("/family/invites")).body);
-      await device.session().setFamily(familyId);
+      const { body: invite } = await observer.post("/family/invites");
+      await enterFamily(device.session(), "/family/join", invite);
     }
     await device.restart();
     devices.push(device);

@@ -3,7 +3,7 @@ import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 
 import { addDays, eachDay } from "../../../domain/days.js";
-import { familyAsCsv } from "../../../domain/stats/export.js";
+import { familyAsCsv } from "../../../domain/stats/export/index.js";
 import { feedOf } from "../../../domain/stats/feed.js";
 import { measure } from "../../../domain/stats/overview.js";
 import { byRoutine, byWeekday } from "../../../domain/stats/routines.js";

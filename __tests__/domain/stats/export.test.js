@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from "@jest/globals";
 import { parse } from "csv-parse/sync";
 import { createInstance } from "i18next";
 
-import { familyAsCsv, familyAsJson } from "../../../domain/stats/export.js";
+import { familyAsCsv, familyAsJson } from "../../../domain/stats/export/index.js";
 import { createMemoryFamily } from "../../../test/memoryFamily.js";
 
 const translation = JSON.parse(

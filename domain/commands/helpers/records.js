@@ -40,17 +40,22 @@ export function saveCommand({ table, fields, defaults, write }) {
   };
 }
 
-/** Stores a child, routine, reward or puzzle, if the family's plan allows it. */
-export async function putWithinPlan(tx, table, { record, before }, { family, now, issuedAt }) {
-  const records = await tx.list(table);
-  if (isSwitchedOn(record) && !isPremium(family, now, issuedAt)) {
-    const details = { table, limit: FREE_LIMITS[table] };
-    const isNewlyOn = !before || !isSwitchedOn(before);
-    if (isNewlyOn && isAtFreeLimit(table, records)) throw new Refusal("free_limit", details);
-    if (idsBeyondFreeLimit(table, records).includes(record.id)) {
-      throw new Refusal("read_only", details);
-    }
+/** Refuses a change to one of a table's `records` that needs premium, unless the family has it. */
+export function checkFreeLimit(table, records, { record, before }, { family, now, issuedAt }) {
+  if (!isSwitchedOn(record) || isPremium(family, now, issuedAt)) return;
+  const details = { table, limit: FREE_LIMITS[table] };
+  const isNewlyOn = !before || !isSwitchedOn(before);
+  if (isNewlyOn && isAtFreeLimit(table, records)) throw new Refusal("free_limit", details);
+  if (idsBeyondFreeLimit(table, records).includes(record.id)) {
+    throw new Refusal("read_only", details);
   }
+}
+
+/** Stores a child, routine, reward or puzzle, if the family's plan allows it. */
+export async function putWithinPlan(tx, table, { record, before }, context) {
+  const { family, issuedAt } = context;
+  const records = await tx.list(table);
+  checkFreeLimit(table, records, { record, before }, context);
   if (before) return tx.put(table, record);
 
   if (listed(records).length >= PREMIUM_LIMITS[table]) {

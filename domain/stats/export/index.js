@@ -1,0 +1,2 @@
+export { familyAsCsv } from "./csv.js";
+export { familyAsJson } from "./json.js";
