@@ -1,14 +1,11 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import isEqual from "fast-deep-equal";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 
-import { goBack } from "../services/navigation";
 import { newId } from "../services/random";
-import { useBrowserExitGuard } from "./useBrowserExitGuard";
 import { useCommand } from "./useCommand";
+import { useGuardedExit } from "./useGuardedExit";
 
 export function useSchemaForm(schema, defaultValues) {
   return useForm({ resolver: standardSchemaResolver(schema), defaultValues });
@@ -40,33 +37,6 @@ export function useEditor({ command, schema, record, blank, hasOtherEdits = fals
   }
 
   return { id, isNew: !before, form, control: form.control, save, exit };
-}
-
-/** Asks before a screen with unsaved edits is left, by any button or gesture. */
-export function useGuardedExit(hasEdits) {
-  const navigation = useNavigation();
-  const [held, setHeld] = useState(null);
-  const isLeaving = useRef(false);
-
-  usePreventRemove(hasEdits, ({ data }) => {
-    const go = () => navigation.dispatch(data.action);
-    if (isLeaving.current) go();
-    else setHeld({ go });
-  });
-  useBrowserExitGuard(hasEdits, () => setHeld({ go: goBack }));
-
-  /** Leaves without asking, as after a save or a delete. */
-  function leave(go = goBack) {
-    isLeaving.current = true;
-    go();
-  }
-
-  return {
-    isAsking: held !== null,
-    stay: () => setHeld(null),
-    discard: () => leave(held.go),
-    leave,
-  };
 }
 
 function pick(source, names) {

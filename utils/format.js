@@ -80,11 +80,12 @@ export function formatRelativeDay(day, today, { inSentence = false } = {}) {
 export function formatTime(time) {
   const [hours, minutes] =
     typeof time === "number" ? [0, Math.round(time)] : time.split(":").map(Number);
-  return clock("UTC").format(A_SUNDAY + (hours * 60 + minutes) * 60_000);
+  return formatInstantTime(A_SUNDAY + (hours * 60 + minutes) * 60_000, "UTC");
 }
 
 export function formatInstantTime(instant, timeZone) {
-  return clock(timeZone).format(new Date(instant));
+  // A no-break space, so that "am" never drops to a line of its own.
+  return clock(timeZone).format(new Date(instant)).replace(/\s/g, "\u00A0");
 }
 
 export function formatNumber(number) {

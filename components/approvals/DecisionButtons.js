@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button, Row } from "../ui";
+import { ApproveButton } from "./ApproveButton";
 
 export function DecisionButtons({ title, name, onApprove, onReject }) {
   const { t } = useTranslation("approvals");
@@ -15,10 +16,10 @@ export function DecisionButtons({ title, name, onApprove, onReject }) {
         aria-label={t("rejectFor", { title, name })}
         onPress={onReject}
       />
-      <Button
+      <ApproveButton
         icon={Check}
-        label={t("approve")}
-        aria-label={t("approveFor", { title, name })}
+        title={title}
+        name={name}
         onPress={onApprove}
         style={styles.wider}
       />

@@ -6,14 +6,11 @@ import { DecisionButtons } from "./DecisionButtons";
 export function DecisionCard({ title, name, onApprove, onReject, children, ...header }) {
   return (
     <Card testID="decision" style={styles.card}>
-      <ListRow large title={title} style={styles.header} {...header} />
+      <ListRow large flush title={title} {...header} />
       {children}
       <DecisionButtons {...{ title, name, onApprove, onReject }} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  header: { minHeight: 0, paddingVertical: 0 },
-});
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useMoments } from "../../hooks/approvals/useMoments";
+import { useMoments } from "../../hooks/useMoments";
 import { ShowMore } from "../lists";
 import { CoinPill, Column, EmojiTile, Grid, SectionHeading, Words } from "../ui";
 import { DecisionCard } from "./DecisionCard";

@@ -1,7 +1,7 @@
 import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useMoments } from "../../hooks/approvals/useMoments";
+import { useMoments } from "../../hooks/useMoments";
 import { ShowMore } from "../lists";
 import { Button, Column, ListGroup, ListRow, SectionHeading } from "../ui";
 import { looksTheSame } from "./looksTheSame";

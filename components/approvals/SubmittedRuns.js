@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useMoments } from "../../hooks/approvals/useMoments";
+import { useHandInWords } from "../../hooks/approvals/useHandInWords";
 import { ShowMore } from "../lists";
 import { StepStrip } from "../routines";
 import { Avatar, Button, CoinPill, Column, Grid, Row, SectionHeading, Words } from "../ui";
@@ -31,12 +31,12 @@ export function SubmittedRuns({ items, actions }) {
 
 const RunCard = memo(function RunCard({ run, routine, child, actions }) {
   const { t } = useTranslation("approvals");
-  const { handedIn, effort } = useMoments();
+  const { when, effort } = useHandInWords(run);
   return (
     <DecisionCard
       title={routine.title}
       name={child.name}
-      subtitle={t("byline", { name: child.name, when: handedIn(run) })}
+      subtitle={t("byline", { name: child.name, when })}
       leading={<Avatar child={child} />}
       trailing={<CoinPill signed amount={run.coinValue - run.coinsAwarded} />}
       onApprove={() => actions.approve(run)}
@@ -45,7 +45,7 @@ const RunCard = memo(function RunCard({ run, routine, child, actions }) {
       <Row wrap gap="sm" justify="space-between">
         <StepStrip steps={routine.steps} />
         <Words variant="note" tone="muted">
-          {effort(run)}
+          {effort}
         </Words>
       </Row>
     </DecisionCard>

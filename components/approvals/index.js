@@ -1,3 +1,4 @@
+export { ApproveButton } from "./ApproveButton";
 export { DecisionButtons } from "./DecisionButtons";
 export { ForgottenRuns } from "./ForgottenRuns";
 export { PendingPurchases } from "./PendingPurchases";

@@ -7,8 +7,9 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Icon, Touchable, Words } from "../ui";
-import { BarLabels, fitLabels } from "./BarLabels";
-import { Bars, scaleOf } from "./Bars";
+import { BarLabels } from "./BarLabels";
+import { fitLabels, scaleOf } from "./barLayout";
+import { Bars } from "./Bars";
 import { Scrubber } from "./Scrubber";
 
 const LINE_HEIGHT = 20;

@@ -4,26 +4,6 @@ import { space } from "../../design";
 import { Words } from "../ui";
 
 const LABEL_WIDTH = 72;
-// A chart's width is estimated from the window's, which spares a second render after layout.
-const CHARACTER_WIDTH = 7;
-const GUTTERS = 66;
-const PANEL_WIDTH = 300;
-
-/** Which columns have room for their label, and whether every bar has room for its captions. */
-export function fitLabels(columns, { width, fontScale, isWide }) {
-  const room = Math.min(width - GUTTERS, isWide ? Math.max(PANEL_WIDTH, width / 2.8) : Infinity);
-  const strideFor = (texts) => {
-    const longest = Math.max(0, ...texts.map((text) => text?.length ?? 0));
-    return Math.ceil((texts.length * (longest + 1) * CHARACTER_WIDTH * fontScale) / room);
-  };
-  const named = columns.filter(({ label }) => label);
-  const labelStride = strideFor(named.map(({ label }) => label));
-  const labelled = named.filter((_, index) => index % labelStride === Math.floor(labelStride / 2));
-  const hasCaptions = ["upCaption", "downCaption"].every(
-    (name) => strideFor(columns.map((column) => column[name])) === 1,
-  );
-  return { labelled, hasCaptions };
-}
 
 export function BarLabels({ columns, scale, chosen, fontScale, labelled, hasCaptions }) {
   const line = scale.top;

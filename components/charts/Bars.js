@@ -3,22 +3,7 @@ import Svg, { Line, Rect } from "react-native-svg";
 import { useTheme } from "../../context/ThemeContext";
 import { radius } from "../../design";
 
-// Zero is a sliver, so that it differs from nothing to count.
-const SHORTEST = 3;
 const MANY = 14;
-
-/** Where bars go, in a plot `height` tall with a `margin` for captions at each end that has bars. */
-export function scaleOf(columns, { height, max, margin }) {
-  const highest = max ?? Math.max(1, ...columns.map(({ up }) => up ?? 0));
-  const lowest = Math.max(...columns.map(({ down }) => down ?? 0));
-  const unit = height / (highest + lowest);
-  return {
-    top: margin,
-    baseline: margin + highest * unit,
-    bottom: margin + height + (lowest > 0 ? margin : 0),
-    lengthOf: (value) => Math.max(SHORTEST, value * unit),
-  };
-}
 
 export function Bars({ columns, scale, tones, chosen, hasGuides }) {
   const { colors } = useTheme();

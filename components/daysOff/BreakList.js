@@ -40,18 +40,10 @@ function BreakRow({ from, to, routineId, records }) {
   const length = t("days", { count: daysBetween(from, to) + 1 });
 
   async function remove() {
-    if (
-      !(await send(
-        "dayOff.delete",
-        records.map(({ id }) => ({ id })),
-      ))
-    )
-      return;
-    const restore = () =>
-      send(
-        "dayOff.save",
-        records.map((record) => ({ ...record, id: newId() })),
-      );
+    const ids = records.map(({ id }) => ({ id }));
+    if (!(await send("dayOff.delete", ids))) return;
+    const copies = records.map((record) => ({ ...record, id: newId() }));
+    const restore = () => send("dayOff.save", copies);
     showToast({ message: t("daysOff.removed"), action: { label: t("undo"), onPress: restore } });
   }
 

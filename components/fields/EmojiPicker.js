@@ -9,10 +9,10 @@ import { Chip, Sheet } from "../ui";
 import { EmojiGrid } from "./EmojiGrid";
 import { TextField } from "./TextField";
 
-export function EmojiPicker({ visible = true, title, onClose, ...rest }) {
+export function EmojiPicker({ visible, onClose, ...rest }) {
   const { t } = useTranslation();
   return (
-    <Sheet visible={visible} title={title ?? t("emoji.title")} onClose={onClose} scroll={false}>
+    <Sheet visible={visible} title={t("emoji.title")} onClose={onClose} scroll={false}>
       <Catalogue {...rest} />
     </Sheet>
   );

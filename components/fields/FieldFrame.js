@@ -2,9 +2,9 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 
 import { Column, Icon, Row, Words } from "../ui";
 
-export function FieldFrame({ label, hideLabel, hint, error, aside, grow, style, children }) {
+export function FieldFrame({ label, hideLabel, hint, error, aside, grow, children }) {
   return (
-    <Column gap="xs" grow={grow} style={style}>
+    <Column gap="xs" grow={grow}>
       {label && !hideLabel ? (
         <Words variant="label" tone="muted">
           {label}

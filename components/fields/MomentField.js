@@ -14,11 +14,11 @@ export function DateField(props) {
   return <MomentField mode="date" {...props} />;
 }
 
-function MomentField({ hideLabel, hint, grow, style, ...input }) {
+function MomentField(input) {
   const { t } = useTranslation();
   const { label, error, value, onChange, clearable } = input;
   return (
-    <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
+    <FieldFrame label={label} error={error}>
       <InputBox error={error}>
         <MomentInput {...input} />
         {clearable && value ? (

@@ -15,20 +15,7 @@ function readNumber(text) {
 }
 
 // Typing is never corrected: anything but a whole number is NaN, for the schema to explain.
-export function Stepper({
-  value,
-  onChange,
-  min = 0,
-  max = Infinity,
-  step = 1,
-  label,
-  hideLabel,
-  hint,
-  error,
-  grow,
-  style,
-  ...rest
-}) {
+export function Stepper({ value, onChange, min = 0, max = Infinity, label, hint, error, ...rest }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const isNumber = Number.isFinite(value);
@@ -44,21 +31,21 @@ export function Stepper({
   }
 
   return (
-    <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
+    <FieldFrame {...{ label, hint, error }}>
       <InputBox error={error}>
         <RoundButton
           repeatable
           icon={Minus}
           label={t("input.fewer", { label })}
           disabled={isNumber && value <= min}
-          onPress={() => move(-step)}
+          onPress={() => move(-1)}
         />
         <Input
           label={label}
           error={error}
           value={Object.is(readNumber(typed), value) ? typed : written}
           onChangeText={type}
-          inputMode={min < 0 ? "text" : "numeric"}
+          inputMode="numeric"
           selectTextOnFocus
           style={styles.number}
           {...rest}
@@ -68,7 +55,7 @@ export function Stepper({
           icon={Plus}
           label={t("input.more", { label })}
           disabled={value >= max}
-          onPress={() => move(step)}
+          onPress={() => move(1)}
         />
       </InputBox>
     </FieldFrame>

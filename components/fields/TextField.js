@@ -24,9 +24,7 @@ export function TextField({
   limit,
   password,
   multiline,
-  trailing,
   grow,
-  style,
   inputStyle,
   ...rest
 }) {
@@ -42,7 +40,7 @@ export function TextField({
   );
 
   return (
-    <FieldFrame {...{ label, hideLabel, hint, error, grow, style }} aside={counter}>
+    <FieldFrame {...{ label, hideLabel, hint, error, grow }} aside={counter}>
       <InputBox error={error}>
         <Input
           label={label}
@@ -66,7 +64,6 @@ export function TextField({
             onPress={() => setRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </InputBox>
     </FieldFrame>
   );

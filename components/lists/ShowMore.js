@@ -5,7 +5,7 @@ import { Button } from "../ui";
 
 /** Shows a list's children `step` at a time, inside `as`, so a long one opens as fast as a short. */
 export function ShowMore({ as: List, step, children, ...list }) {
-  const { t } = useTranslation("today");
+  const { t } = useTranslation();
   const [limit, setLimit] = useState(step);
   // Half a step fills a phone, so the other half can wait until that is painted.
   const shown = useDeferredValue(limit, Math.ceil(step / 2));

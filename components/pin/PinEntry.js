@@ -24,7 +24,7 @@ export function PinEntry({ header, message, wrong, disabled, onEnter }) {
         <LiveWords tone={showsWrong ? "danger" : "muted"} center silent={disabled}>
           {message}
         </LiveWords>
-        <PinDots filled={digits.length} wrong={showsWrong} />
+        <PinDots filled={digits.length} length={PIN_LENGTH} wrong={showsWrong} />
       </Column>
       <Keypad disabled={disabled} onDigit={add} onErase={() => setDigits(digits.slice(0, -1))} />
     </Frame>

@@ -2,4 +2,3 @@ export { ChangePinSheet } from "./ChangePinSheet";
 export { NewPin } from "./NewPin";
 export { ParentGate } from "./ParentGate";
 export { PinCheck } from "./PinCheck";
-export { PinEntry } from "./PinEntry";

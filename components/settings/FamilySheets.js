@@ -6,6 +6,7 @@ import { useCommand } from "../../hooks/useCommand";
 import { useSchemaForm } from "../../hooks/useEditor";
 import { formatWeekday } from "../../utils/format";
 import { FamilyNameField } from "../account";
+import { FormSheet } from "../editor";
 import { Button, Sheet } from "../ui";
 import { ChoiceList } from "./ChoiceList";
 
@@ -17,10 +18,10 @@ export function RenameSheet({ name, onClose }) {
   const form = useSchemaForm(familyNameSchema, { name });
   const save = form.handleSubmit(useFamilyUpdate(onClose));
   return (
-    <Sheet title={t("family.rename")} onClose={onClose}>
+    <FormSheet title={t("family.rename")} hasEdits={form.formState.isDirty} onClose={onClose}>
       <FamilyNameField control={form.control} enterKeyHint="done" onSubmitEditing={() => save()} />
       <Button large label={t("save")} onPress={() => save()} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

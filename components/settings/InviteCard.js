@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
-import { useMomentFormat } from "../../hooks/settings/useMomentFormat";
 import { useInvite } from "../../hooks/settings/useParents";
 import { useLayout } from "../../hooks/useLayout";
+import { useMoments } from "../../hooks/useMoments";
 import { passOn } from "../../services/passOn";
 import { showToast } from "../../services/toast";
 import { RequestFailure } from "../account";
@@ -40,7 +40,7 @@ export function InviteCard() {
 function Invite({ code, expiresAt }) {
   const { t } = useTranslation("settings", { keyPrefix: "invite" });
   const styles = useStyles();
-  const formatMoment = useMomentFormat();
+  const { moment } = useMoments();
   const { isLargeText } = useLayout();
   const isCopy = passOn?.way === "copy";
   const passing = useMutation({
@@ -61,7 +61,7 @@ function Invite({ code, expiresAt }) {
           {code}
         </Words>
         <Words variant="note" tone="coin" center>
-          {t("expiry", { moment: formatMoment(expiresAt, { inSentence: true }) })}
+          {t("expiry", { moment: moment(expiresAt) })}
         </Words>
       </Column>
       <RequestFailure error={passing.error} />

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useFamilyState } from "../../context/FamilyContext";
 import { space } from "../../design";
 import { namesInChange } from "../../domain/namesInChange";
-import { useMomentFormat } from "../../hooks/settings/useMomentFormat";
+import { useMoments } from "../../hooks/useMoments";
 import { describeRefusal } from "../../utils/describeError";
 import { Button, Column, ListGroup, SectionHeading, Words } from "../ui";
 
@@ -26,14 +26,14 @@ export function RefusedChanges({ refused, onClear }) {
 }
 
 function RefusedChange({ change }) {
-  const formatMoment = useMomentFormat();
+  const { moment } = useMoments();
   const about = useFamilyState(({ tables }) => namesInChange(change, tables).join(" · "));
   return (
     <Column gap="xs" style={styles.change}>
       {about ? <Words variant="strong">{about}</Words> : null}
       <Words>{describeRefusal(change)}</Words>
       <Words variant="note" tone="muted">
-        {formatMoment(change.issuedAt)}
+        {moment(change.issuedAt, { inSentence: false })}
       </Words>
     </Column>
   );

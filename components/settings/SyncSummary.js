@@ -3,7 +3,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 
 import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
-import { useMomentFormat } from "../../hooks/settings/useMomentFormat";
+import { useMoments } from "../../hooks/useMoments";
 import { showToast } from "../../services/toast";
 import { formatNumber } from "../../utils/format";
 import { Blank, Button, Card, ListGroup, ListRow } from "../ui";
@@ -12,7 +12,7 @@ const POSES = { synced: "cheering", sending: "carrying", offline: "sleeping" };
 
 export function SyncSummary({ standing, unsentCount }) {
   const { t } = useTranslation("settings", { keyPrefix: "sync" });
-  const formatMoment = useMomentFormat();
+  const { moment } = useMoments();
   const lastSyncedAt = useFamilyState((state) => state.lastSyncedAt);
   const syncing = useMutation({
     mutationFn: useOpenFamily().sync,
@@ -31,7 +31,7 @@ export function SyncSummary({ standing, unsentCount }) {
       <ListGroup bare>
         <ListRow
           title={t("last")}
-          value={lastSyncedAt ? formatMoment(lastSyncedAt) : t("notYet")}
+          value={lastSyncedAt ? moment(lastSyncedAt, { inSentence: false }) : t("notYet")}
         />
         <ListRow title={t("unsent")} value={unsentCount ? formatNumber(unsentCount) : t("none")} />
       </ListGroup>

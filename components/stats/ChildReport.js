@@ -7,7 +7,7 @@ import { CoinsPanel } from "./CoinsPanel";
 import { Headline } from "./Headline";
 import { openHistory } from "./links";
 import { ObservationsPanel } from "./ObservationsPanel";
-import { Pair } from "./Panel";
+import { Pair } from "./Pair";
 import { RecordsPanel } from "./RecordsPanel";
 import { RoutinesPanel } from "./RoutinesPanel";
 import { YearPanel } from "./YearPanel";

@@ -4,7 +4,7 @@ import { DaySheet, LockedNotice } from "../history";
 import { CalendarPanel } from "./CalendarPanel";
 import { Figures } from "./Figures";
 import { LockedPanel } from "./LockedPanel";
-import { Pair } from "./Panel";
+import { Pair } from "./Pair";
 import { RatePanel } from "./RatePanel";
 
 /** The first screenful of a report: its rate, a few `figures`, and a calendar whose days open from `dayView`. */

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { observationsOf } from "../../domain/stats/observations";
 import { ENOUGH } from "../../domain/stats/patterns";
-import { useNextTrophy } from "../../hooks/stats/useRecordBook";
+import { useNextTrophy } from "../../hooks/stats/useNextTrophy";
 import { formatTime, formatWeekday } from "../../utils/format";
 import { nameRange } from "../../utils/statsWords";
 import { ListRow, Meter } from "../ui";

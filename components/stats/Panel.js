@@ -1,5 +1,4 @@
-import { Children } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
@@ -30,20 +29,7 @@ export function Panel({ title, note, action, children, ...rest }) {
   );
 }
 
-/** Two panels side by side where each can have `minWidth`, and else one above the other. */
-export function Pair({ minWidth = 270, children }) {
-  const flexBasis = minWidth * useLayout().fontScale;
-  return (
-    <Row wrap align="stretch">
-      {Children.map(children, (panel) => (
-        <View style={[styles.half, { flexBasis }]}>{panel}</View>
-      ))}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   stretch: { flexGrow: 1 },
   title: { marginEnd: space.sm },
-  half: { flexGrow: 1, flexShrink: 1, gap: space.md },
 });

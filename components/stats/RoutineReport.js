@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { countStreak } from "../../domain/streaks";
 import { formatNumber, formatTime } from "../../utils/format";
+import { FinishPanel } from "./FinishPanel";
 import { Headline } from "./Headline";
-import { Pair } from "./Panel";
+import { Pair } from "./Pair";
 import { RecordsPanel } from "./RecordsPanel";
-import { FinishPanel, StepsPanel, WeekdayPanel } from "./RoutinePanels";
+import { StepsPanel } from "./StepsPanel";
+import { WeekdayPanel } from "./WeekdayPanel";
 
 const ROUTINE_RECORDS = ["inARow", "mostInARow", "routines", "coins"];
 

@@ -1,29 +1,31 @@
-import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
 import { addDays, eachDay, weekdayOf } from "../../domain/days";
 import { cellOf } from "../../domain/stats/calendar";
+import { useAddChild } from "../../hooks/children/useAddChild";
+import { useAddRoutine } from "../../hooks/routines/useAddRoutine";
 import { useLayout } from "../../hooks/useLayout";
 import { formatNumber, formatWeekday } from "../../utils/format";
 import { formatRate } from "../../utils/statsWords";
 import { DatedMark } from "../charts";
 import { Blank, Card, Column, ListGroup, ListRow, Row, Words } from "../ui";
 import { Figures } from "./Figures";
-import { Pair, Panel } from "./Panel";
+import { Pair } from "./Pair";
+import { Panel } from "./Panel";
 
 const AHEAD = { approval: "🪙", trophy: "🏆", week: "📈" };
 
 /** What Stats shows until there is something to count. */
 export function Starting({ stage, stats: { view, child, streak }, tools }) {
   const { t } = useTranslation("stats");
+  const addChild = useAddChild();
+  const addRoutine = useAddRoutine();
   const words = (part) => t(`starting.${stage}.${part}`, { name: child?.name });
 
   if (stage !== "firstDay") {
-    const href = child
-      ? { pathname: "/parent/routines/new", params: { childId: child.id } }
-      : "/parent/children/new";
-    const action = { label: words("action"), icon: Plus, onPress: () => router.push(href) };
+    const add = child ? () => addRoutine({ childId: child.id }) : addChild;
+    const action = { label: words("action"), icon: Plus, onPress: add };
     const figures = child && [
       { emoji: "✅", value: formatRate(null), label: t("figure.rate") },
       { emoji: "🔥", value: formatNumber(streak.current), label: t("figure.streak") },

@@ -7,8 +7,9 @@ import { isHandedIn, stepsLeft } from "../../domain/runs";
 import { useRunActions } from "../../hooks/approvals/useRunActions";
 import { useRunWords } from "../../hooks/today/useRunWords";
 import { useLayout } from "../../hooks/useLayout";
+import { ApproveButton } from "../approvals";
 import { StepStrip } from "../routines";
-import { Button, DoubleTapGuard, ListRow } from "../ui";
+import { DoubleTapGuard, ListRow } from "../ui";
 import { RunStatus } from "./RunStatus";
 
 export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
@@ -26,7 +27,7 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
         label={t("run.spoken", { title, when, state })}
         onPress={() => onOpen(id)}
         {...(status === "submitted"
-          ? { action: <ApproveButton run={run} title={title} name={name} /> }
+          ? { action: <ApproveRun run={run} title={title} name={name} /> }
           : { trailing: <RunStatus item={item} label={state} /> })}
       />
       {isRoomy && (
@@ -41,16 +42,9 @@ export const RunRow = memo(function RunRow({ name, onOpen, ...item }) {
   );
 });
 
-function ApproveButton({ run, title, name }) {
-  const { t } = useTranslation("approvals");
+function ApproveRun({ run, ...names }) {
   const { approve } = useRunActions();
-  return (
-    <Button
-      label={t("approve")}
-      aria-label={t("approveFor", { title, name })}
-      onPress={() => approve(run)}
-    />
-  );
+  return <ApproveButton {...names} onPress={() => approve(run)} />;
 }
 
 const styles = StyleSheet.create({

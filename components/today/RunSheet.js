@@ -5,7 +5,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { isHandedIn } from "../../domain/runs";
 import { useRunSheet } from "../../hooks/today/useRunSheet";
@@ -35,10 +35,10 @@ export function RunSheet({ item, child, onClose }) {
   return (
     <Sheet title={routine.title} onClose={onClose} footer={hasRoomForFooter && actions}>
       <ListRow
+        flush
         leading={<Avatar child={child} size={40} />}
         title={child.name}
         subtitle={when}
-        style={styles.header}
         trailing={
           <Row wrap gap="sm">
             <RunStatus item={item} label={state} />
@@ -103,5 +103,3 @@ function Actions({ sheet: { approve, markDone, others, setRejecting }, title, na
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ header: { minHeight: 0, paddingVertical: 0 } });

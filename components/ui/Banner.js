@@ -18,7 +18,6 @@ export function Banner({
   icon,
   emoji,
   action,
-  trailing,
   onDismiss,
   style,
   ...rest
@@ -48,7 +47,6 @@ export function Banner({
           </Touchable>
         )}
       </Column>
-      {trailing}
       {onDismiss && (
         <RoundButton
           icon={X}

@@ -17,7 +17,6 @@ export function Blank({
   chunky,
   compact,
   style,
-  children,
   ...rest
 }) {
   const styles = useStyles();
@@ -38,7 +37,6 @@ export function Blank({
         </Words>
       ) : null}
       {action && <Action style={styles.action} {...action} />}
-      {children}
     </View>
   );
 }

@@ -1,15 +1,14 @@
 import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, space } from "../../design";
+import { radius } from "../../design";
+import { cardSpacing } from "./cardSpacing";
 import { Touchable } from "./Touchable";
 
 export function Card({ padding = "lg", gap = "md", style, ...rest }) {
   const styles = useStyles();
   const Frame = rest.onPress ? Touchable : View;
-  return (
-    <Frame style={[styles.card, { padding: space[padding], gap: space[gap] }, style]} {...rest} />
-  );
+  return <Frame style={[styles.card, cardSpacing(padding, gap), style]} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -16,7 +16,6 @@ export function Chip({
   leading,
   emoji,
   round,
-  disabled,
   style,
   ...rest
 }) {
@@ -26,15 +25,7 @@ export function Chip({
       role={role}
       aria-checked={role === "button" ? undefined : selected}
       repeatable={role === "radio"}
-      disabled={disabled}
-      style={[
-        styles.chip,
-        fill,
-        leading && styles.led,
-        round && styles.round,
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.chip, fill, leading && styles.led, round && styles.round, style]}
       {...rest}
     >
       {leading}
@@ -67,5 +58,4 @@ const styles = StyleSheet.create({
   },
   led: { paddingStart: 5 },
   round: { paddingStart: 5, paddingEnd: 5 },
-  disabled: { opacity: 0.5 },
 });

@@ -17,7 +17,6 @@ export function ChunkyButton({
   grow,
   disabled,
   style,
-  children,
   ...rest
 }) {
   const styles = useStyles();
@@ -43,7 +42,6 @@ export function ChunkyButton({
         {label}
       </Words>
       {iconAfter && <Icon icon={iconAfter} {...glyph} />}
-      {children}
     </Touchable>
   );
 }

@@ -1,13 +1,14 @@
 import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, sizes, space } from "../../design";
+import { radius, sizes } from "../../design";
+import { cardSpacing } from "./cardSpacing";
 import { lip, pressedDown } from "./lip";
 import { Touchable } from "./Touchable";
 
 export function ChunkyCard({ variant = "plain", padding = "lg", gap = "md", style, ...rest }) {
   const styles = useStyles();
-  const look = [styles.card, styles[variant], { padding: space[padding], gap: space[gap] }, style];
+  const look = [styles.card, styles[variant], cardSpacing(padding, gap), style];
   return rest.onPress ? (
     <Touchable style={look} pressedStyle={pressedDown} {...rest} />
   ) : (

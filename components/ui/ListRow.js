@@ -22,6 +22,7 @@ export function ListRow({
   action,
   danger,
   large,
+  flush,
   chevron,
   style,
   ...rest
@@ -29,11 +30,14 @@ export function ListRow({
   const { fontScale } = useLayout();
   const Frame = rest.onPress ? Touchable : View;
   const titleWidth = NARROWEST_TITLE * fontScale;
+  // A name takes only the width it needs, so a short one keeps `trailing` on its line.
+  const isName = large && !subtitle;
 
   const row = (
     <Frame
       style={[
         styles.row,
+        flush && styles.flush,
         action && [styles.stretch, { flexBasis: titleWidth + space.giant }],
         style,
       ]}
@@ -43,7 +47,7 @@ export function ListRow({
       {emoji && <Emoji emoji={emoji} size={30} />}
       {icon && <Icon icon={icon} size={22} tone={danger ? "danger" : "accent"} />}
       <View style={[styles.wrapping, styles.middle]}>
-        <View style={[styles.stretch, { flexBasis: titleWidth }]}>
+        <View style={[styles.stretch, !isName && { flexBasis: titleWidth }]}>
           <Words variant={large ? "section" : "strong"} tone={danger ? "danger" : "text"}>
             {title}
           </Words>
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     paddingVertical: space.md,
   },
+  flush: { minHeight: 0, paddingVertical: 0 },
   wrapping: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
   middle: { flex: 1, rowGap: space.xs },
   stretch: { flexGrow: 1, flexShrink: 1 },

@@ -15,7 +15,6 @@ export function Page({
   scrollRef,
   gap = "lg",
   footer,
-  testID,
   children,
   ...header
 }) {
@@ -31,7 +30,7 @@ export function Page({
   const body = [column, styles.body, { gap: space[gap] }];
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" testID={testID} style={styles.page}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <SafeAreaView edges={edges} style={styles.fill}>
         {Object.values(header).some(Boolean) && (
           <PageHeader style={[column, isRoomy && styles.tallHeader]} {...header} />

@@ -5,7 +5,7 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius } from "../../design";
 import { Row } from "./Stack";
 
-export function PinDots({ filled, length = 4, wrong }) {
+export function PinDots({ filled, length, wrong }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

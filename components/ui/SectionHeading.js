@@ -4,10 +4,10 @@ import { space } from "../../design";
 import { Row } from "./Stack";
 import { Words } from "./Words";
 
-export function SectionHeading({ title, level = 2, action, style }) {
+export function SectionHeading({ title, action }) {
   return (
-    <Row wrap gap="sm" justify="space-between" style={style}>
-      <Words variant="section" heading={level}>
+    <Row wrap gap="sm" justify="space-between">
+      <Words variant="section" heading={2}>
         {title}
       </Words>
       {action ? (

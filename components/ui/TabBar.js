@@ -7,17 +7,13 @@ import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Tab } from "./Tab";
 
-// `header` and `footer` show only in the rail. Each is an element, or a function of `{ compact }`.
+// `header` and `footer` show only in the rail. `footer` is a function of `{ compact }`.
 export function TabBar({ tabs, header, footer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide, isShort, isLargeText } = useLayout();
   const compact = isShort || isLargeText;
   const railShape = compact ? "compact" : "rail";
-
-  function slot(content) {
-    return typeof content === "function" ? content({ compact }) : content;
-  }
 
   const list = (
     <View role="tablist" style={isWide ? !isShort && styles.spaced : styles.across}>
@@ -44,9 +40,9 @@ export function TabBar({ tabs, header, footer }) {
           showsVerticalScrollIndicator={false}
           contentContainerStyle={compact ? styles.compact : styles.full}
         >
-          {!compact && slot(header)}
+          {!compact && header}
           {list}
-          <View style={styles.footer}>{slot(footer)}</View>
+          <View style={styles.footer}>{footer?.({ compact })}</View>
         </ScrollView>
       ) : (
         list

@@ -8,7 +8,7 @@ import { showToast } from "../../services/toast";
 import { useRunActions } from "../approvals/useRunActions";
 import { useCommand } from "../useCommand";
 import { useRecordsWhere } from "../useRecords";
-import { useSources } from "./useStatsView";
+import { useSources } from "./useSources";
 
 const UNFINISHED = ["open", "missed"];
 

@@ -2,7 +2,8 @@ import { startTransition, useMemo, useState } from "react";
 
 import { feedOf } from "../../domain/stats/feed";
 import { useTimeline } from "../useTimeline";
-import { useSources, useStatsView } from "./useStatsView";
+import { useSources } from "./useSources";
+import { useStatsView } from "./useStatsView";
 
 const FIRST_PAGE = 40;
 

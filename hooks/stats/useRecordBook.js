@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
-import { countPuzzlesFinished, nextTrophyOf, recordsOf } from "../../domain/stats/records";
+import { countPuzzlesFinished, recordsOf } from "../../domain/stats/records";
 import { useFamily, useRecordsWhere } from "../useRecords";
+import { useNextTrophy } from "./useNextTrophy";
 
 export function useRecordBook(view, streak) {
   const { timeZone } = useFamily();
@@ -11,9 +12,4 @@ export function useRecordBook(view, streak) {
     puzzlesFinished: countPuzzlesFinished(view, progress, timeZone),
     nextTrophy: useNextTrophy(view.childId, streak),
   };
-}
-
-export function useNextTrophy(childId, streak) {
-  const trophies = useRecordsWhere("trophies", (trophy) => trophy.childId === childId);
-  return nextTrophyOf(streak, trophies);
 }

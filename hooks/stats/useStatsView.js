@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 
-import { datedTrophies } from "../../domain/stats/lines";
 import { viewOf } from "../../domain/stats/view";
 import { useIsPremium } from "../usePlan";
-import { useFamily, useRecord, useRecordsWhere, useTable } from "../useRecords";
+import { useFamily } from "../useRecords";
 
 export function useStatsView(timeline) {
   const { weekStartsOn } = useFamily();
@@ -11,18 +10,5 @@ export function useStatsView(timeline) {
   return useMemo(
     () => viewOf(timeline, { weekStartsOn, isPremium }),
     [timeline, weekStartsOn, isPremium],
-  );
-}
-
-/** What a child's lines and feed are read from, beside their days. */
-export function useSources(childId) {
-  const { timeZone } = useFamily();
-  const balance = useRecord("children", childId)?.coinBalance;
-  const routines = useTable("routines");
-  const purchases = useTable("purchases");
-  const trophies = useRecordsWhere("trophies", (trophy) => trophy.childId === childId);
-  return useMemo(
-    () => ({ balance, routines, purchases, trophies: datedTrophies(trophies, timeZone) }),
-    [balance, routines, purchases, trophies, timeZone],
   );
 }

@@ -27,12 +27,9 @@ export function useRunSheet({ key, routine, run, status }, close) {
 
   // A longer break is removed where its dates show, so that other days do not change unseen.
   function bringBack() {
+    const ids = skips.map(({ id }) => ({ id }));
     if (skips.some(({ from, to }) => from !== to)) router.push("/parent/days-off");
-    else
-      send(
-        "dayOff.delete",
-        skips.map(({ id }) => ({ id })),
-      );
+    else send("dayOff.delete", ids);
   }
 
   const isOpen = status === "todo" || status === "in_progress";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatTime } from "../../utils/format";
-import { useMoments } from "../approvals/useMoments";
+import { useMoments } from "../useMoments";
 import { useToday } from "../useClock";
 
 export function useRunWords({ routine, run, status, doneCount, stepCount }) {

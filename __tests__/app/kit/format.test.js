@@ -26,6 +26,10 @@ test.each([
   expect(format[name](...args).replace(/\s/g, " ")).toBe(expected);
 });
 
+test("a time cannot break across two lines", () => {
+  expect(format.formatTime("07:05")).toBe("7:05\u00A0am");
+});
+
 test("a schema's message is put in words, and an unknown one is never shown raw", () => {
   expect(fieldError("atMost:9999")).toBe("Enter 9,999 or less.");
   expect(fieldError("Expected string, received null")).toBe("Check this and try again.");
