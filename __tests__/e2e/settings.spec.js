@@ -31,6 +31,8 @@ test("the family's settings sync, and the device's survive a restart", async ({
   await button(page, "Rename family").click();
   await submit(page, { "Family name": "x".repeat(61) }, "Save");
   await expect(text(page, "Use 60 characters or fewer")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await button(page, "Keep editing").click();
   await submit(page, { "Family name": "The Larks" }, "Save");
   await button(page, /^Week starts on/).click();
   await radio(page, "Saturday").click();

@@ -2,7 +2,9 @@ import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
 
 import { button, cutApi, heading, openTab, restoreApi, text } from "../../test/browser/actions.js";
+import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
+import { resize } from "../../test/browser/tour.js";
 import { createScriptedFamily } from "../../test/scriptedMonth.js";
 
 const panel = (page, name) => page.getByTestId(name).filter({ visible: true });
@@ -173,4 +175,13 @@ test("offline, a parent reads the month, settles days from the calendar and expo
   await expect
     .poll(() => family.get("children", family.ava.id))
     .toMatchObject({ coinBalance: 280, heldCoins: 0, currentStreak: 16 });
+});
+
+test("turning a tablet leaves the export sheet open", async ({ family, openDevice }) => {
+  await family.addChild();
+  const page = await openDevice(family, "/parent/stats");
+  await resize(page, SIZES.tablet);
+  await button(page, "Export").click();
+  await resize(page, SIZES.wide);
+  await expect(heading(page, "Export")).toBeVisible();
 });

@@ -20,7 +20,7 @@ export function AccountPage({ pose = "waving", title, message, children, ...page
 
   return (
     <View style={[styles.frame, isLandscape && styles.sideBySide]}>
-      {hasScene && <ScenePanel heightShare={0.24} />}
+      {hasScene && <ScenePanel heightShare={0.32} />}
       <Page {...page}>
         <Column
           gap="lg"

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { sizes, typography } from "../../design";
+import { fonts, sizes, typography } from "../../design";
 import { LIMITS } from "../../domain/limits";
 import { Field, TextField } from "../fields";
 import { Button } from "../ui";
@@ -85,5 +85,11 @@ export function FormSubmit({ form, label, wording }) {
 }
 
 const styles = StyleSheet.create({
-  code: { ...typography.step, minHeight: sizes.childTarget, letterSpacing: 2, textAlign: "center" },
+  code: {
+    ...typography.step,
+    fontFamily: fonts.bold,
+    minHeight: sizes.childTarget,
+    letterSpacing: 2,
+    textAlign: "center",
+  },
 });

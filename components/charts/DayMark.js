@@ -15,6 +15,7 @@ const INKS = {
   locked: "muted",
 };
 const SMALL = 20;
+const UNDER_NUMBER = { paddingBottom: space.md };
 
 /** A day's state as a shape, which tells it without colour. `share` fills the ring of a part-done day. */
 export function DayMark({ mark, share = 0.65, size, label }) {
@@ -48,7 +49,7 @@ export function DatedMark({ cell: { date, mark, share }, size, isLargeText }) {
   const number = dayNumberOf(date);
   if (!isLargeText) return <DayMark {...{ mark, share, size }} label={number} />;
   return (
-    <Column gap="none" align="center">
+    <Column gap="none" align="center" style={UNDER_NUMBER}>
       <Words variant="note">{number}</Words>
       <DayMark mark={mark} share={share} size={size * 0.7} />
     </Column>

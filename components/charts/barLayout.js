@@ -20,7 +20,10 @@ export function scaleOf(columns, { height, max, margin }) {
 
 /** Which columns have room for their label, and whether every bar has room for its captions. */
 export function fitLabels(columns, { width, fontScale, isWide }) {
-  const room = Math.min(width - GUTTERS, isWide ? Math.max(PANEL_WIDTH, width / 2.8) : Infinity);
+  const room = Math.min(
+    width - GUTTERS,
+    isWide ? Math.max(PANEL_WIDTH * fontScale, width / 2.8) : Infinity,
+  );
   const strideFor = (texts) => {
     const longest = Math.max(0, ...texts.map((text) => text?.length ?? 0));
     return Math.ceil((texts.length * (longest + 1) * CHARACTER_WIDTH * fontScale) / room);

@@ -1,7 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChildTheme } from "../../context/ThemeContext";
 import { LIMITS } from "../../domain/limits";
 import { ColorField, EmojiField, Field, TextField } from "../fields";
 import { Column, Row } from "../ui";
@@ -12,19 +11,16 @@ export function ChildFields({ control, onSubmit }) {
   return (
     <Column gap="lg">
       <Row justify="center">
-        <ChildTheme color={color}>
-          <Field
-            control={control}
-            name="avatar"
-            as={EmojiField}
-            label={t("childEditor.avatar")}
-            hideLabel
-            round
-            size={104}
-            tone="soft"
-            firstGroup="avatars"
-          />
-        </ChildTheme>
+        <Field
+          control={control}
+          name="avatar"
+          as={EmojiField}
+          label={t("childEditor.avatar")}
+          hideLabel
+          size={104}
+          avatarColor={color}
+          firstGroup="avatars"
+        />
       </Row>
       <Field
         control={control}

@@ -34,8 +34,9 @@ function BreakRow({ from, to, routineId, records }) {
     .map(({ name }) => name);
 
   const written = (day) => formatDay(day, day.startsWith(thisYear) ? "weekday" : "dated");
-  const dates =
-    from === to ? written(from) : t("daysOff.range", { from: written(from), to: written(to) });
+  const endNamesTheYear = !to.startsWith(thisYear) && from.startsWith(to.slice(0, 4));
+  const start = endNamesTheYear ? formatDay(from) : written(from);
+  const dates = from === to ? written(from) : t("daysOff.range", { from: start, to: written(to) });
   const who = formatList(names);
   const length = t("days", { count: daysBetween(from, to) + 1 });
 

@@ -7,37 +7,48 @@ import { childColors, radius, sizes, themeFor } from "../../design";
 import { Icon, Row, Touchable } from "../ui";
 import { FieldFrame } from "./FieldFrame";
 
+const NAMES = Object.keys(childColors);
+// Where eight do not fit across, they break into two even rows.
+const HALVES = [NAMES.slice(0, NAMES.length / 2), NAMES.slice(NAMES.length / 2)];
+
 export function ColorField({ value, onChange, ...frame }) {
-  const { t } = useTranslation();
-  const { scheme } = useTheme();
   return (
     <FieldFrame {...frame}>
       <Row wrap gap="none" role="radiogroup" aria-label={frame.label}>
-        {Object.keys(childColors).map((name) => {
-          const { accent } = themeFor(scheme, name).colors;
-          const selected = name === value;
-          return (
-            <Touchable
-              key={name}
-              role="radio"
-              aria-checked={selected}
-              label={t(`color.${name}`)}
-              repeatable
-              onPress={() => onChange(name)}
-              style={[styles.ring, selected && { borderColor: accent }]}
-            >
-              <View style={[styles.swatch, { backgroundColor: accent }]}>
-                {selected && <Icon icon={Check} tone="onAccent" strokeWidth={3} />}
-              </View>
-            </Touchable>
-          );
-        })}
+        {HALVES.map((names) => (
+          <Row key={names[0]} gap="none" justify="space-around" style={styles.half}>
+            {names.map((name) => (
+              <Swatch key={name} name={name} selected={name === value} onChoose={onChange} />
+            ))}
+          </Row>
+        ))}
       </Row>
     </FieldFrame>
   );
 }
 
+function Swatch({ name, selected, onChoose }) {
+  const { t } = useTranslation();
+  const { accent } = themeFor(useTheme().scheme, name).colors;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      label={t(`color.${name}`)}
+      repeatable
+      onPress={() => onChoose(name)}
+      style={[styles.ring, selected && { borderColor: accent }]}
+    >
+      <View style={[styles.swatch, { backgroundColor: accent }]}>
+        {selected && <Icon icon={Check} tone="onAccent" strokeWidth={3} />}
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  half: { flexGrow: 1 },
   ring: {
     width: sizes.target,
     height: sizes.target,

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, shadows, sizes, space } from "../../design";
 import { emojiName } from "../../utils/emoji";
-import { EmojiTile, Icon, Touchable } from "../ui";
+import { Avatar, EmojiTile, Icon, Touchable } from "../ui";
 import { EmojiPicker } from "./EmojiPicker";
 import { FieldFrame } from "./FieldFrame";
 
@@ -15,8 +15,7 @@ export function EmojiField({
   onChange,
   firstGroup,
   size = sizes.field,
-  tone,
-  round,
+  avatarColor,
   ...frame
 }) {
   const { t } = useTranslation();
@@ -36,8 +35,12 @@ export function EmojiField({
         onPress={() => setOpen(true)}
         style={styles.opener}
       >
-        <EmojiTile emoji={value ?? ""} size={size} tone={tone} round={round} />
-        <View style={[styles.pencil, round && styles.onRim]}>
+        {avatarColor ? (
+          <Avatar child={{ avatar: value, color: avatarColor }} size={size} />
+        ) : (
+          <EmojiTile emoji={value ?? ""} size={size} />
+        )}
+        <View style={[styles.pencil, avatarColor && styles.onRim]}>
           <Icon icon={Pencil} size={Math.max(10, size / 6)} tone="muted" strokeWidth={2.6} />
         </View>
       </Touchable>

@@ -47,7 +47,7 @@ function PinScreen({ onPass }) {
     </>
   );
   return (
-    <Page onClose={() => router.push("/who")}>
+    <Page wide onClose={() => router.push("/who")}>
       <Column justify="center" style={styles.centred}>
         <PinCheck header={header} onPass={onPass} />
       </Column>

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { sizes, space } from "../../design";
 import { LIMITS } from "../../domain/limits";
+import { useLayout } from "../../hooks/useLayout";
 import { ChildrenField } from "../children";
 import { EmojiField, Field, FieldFrame, Stepper, TextField, TimeField } from "../fields";
 import { Button, Column, Grid, Row, Words } from "../ui";
@@ -13,6 +14,7 @@ import { DaysField } from "./DaysField";
 
 export function RoutineFields({ control, onTitleTyped }) {
   const { t } = useTranslation("routines");
+  const { isRoomy } = useLayout();
   const [startTime, days, coinValue] = useWatch({
     control,
     name: ["startTime", "days", "coinValue"],
@@ -20,7 +22,7 @@ export function RoutineFields({ control, onTitleTyped }) {
   const named = (name) => ({ control, name, label: t(`editor.${name}`) });
 
   return (
-    <Column>
+    <Column gap={isRoomy ? "xl" : "md"}>
       <Row align="flex-start">
         <Field {...named("icon")} as={EmojiField} firstGroup="sky" />
         <Field

@@ -4,7 +4,7 @@ import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, space } from "../../design";
+import { fonts, radius, space } from "../../design";
 import { useInvite } from "../../hooks/settings/useParents";
 import { useLayout } from "../../hooks/useLayout";
 import { useMoments } from "../../hooks/useMoments";
@@ -86,5 +86,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.gold,
     backgroundColor: colors.coinSoft,
   },
-  code: { letterSpacing: 3 },
+  code: { fontFamily: fonts.bold, letterSpacing: 3 },
 }));

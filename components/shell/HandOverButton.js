@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button, RoundButton } from "../ui";
 
-export function HandOverButton({ compact, ...rest }) {
+export function HandOverButton({ compact, prominent }) {
   const { t } = useTranslation("shell");
-  const Control = compact ? RoundButton : Button;
-  return (
-    <Control icon={Smile} label={t("childView")} onPress={() => router.replace("/who")} {...rest} />
-  );
+  const handOver = { icon: Smile, label: t("childView"), onPress: () => router.replace("/who") };
+
+  if (compact) return <RoundButton {...handOver} tone={prominent ? "accent" : "neutral"} />;
+  return <Button {...handOver} pill={prominent} variant={prominent ? "primary" : "quiet"} />;
 }

@@ -68,7 +68,7 @@ const Details = memo(function Details({ stats, scrollRef }) {
       {isLocked ? (
         records
       ) : (
-        <Pair minWidth={330}>
+        <Pair>
           <CoinsPanel stats={stats} />
           {records}
         </Pair>

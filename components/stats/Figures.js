@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Coin } from "../art";
 import { Card, Emoji, Row, Words } from "../ui";
@@ -18,7 +19,7 @@ export function Figures({ figures }) {
           padding="md"
           gap="none"
           onPress={onPress}
-          style={[styles.tile, { flexBasis: 88 * fontScale }]}
+          style={[styles.tile, isNarrow && styles.narrow, { flexBasis: 88 * fontScale }]}
         >
           <Row wrap gap="xs">
             {emoji ? <Emoji emoji={emoji} size={20} /> : <Coin size={20} />}
@@ -33,4 +34,4 @@ export function Figures({ figures }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1 }, narrow: { paddingEnd: space.xs } });

@@ -13,7 +13,7 @@ export function Headline({ stats, figures, dayView = stats.view }) {
   const { isLocked, isCutShort } = stats.overview.total;
   return (
     <>
-      <Pair minWidth={330}>
+      <Pair>
         {isLocked ? (
           <LockedPanel stats={stats} />
         ) : (

@@ -5,9 +5,11 @@ import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { Row } from "../ui";
 
-/** Two panels side by side where each can have `minWidth`, and else one above the other. */
-export function Pair({ minWidth = 270, children }) {
-  const flexBasis = minWidth * useLayout().fontScale;
+const NARROWEST_PANEL = 330;
+
+/** Two panels side by side where there is room, and else one above the other. */
+export function Pair({ children }) {
+  const flexBasis = NARROWEST_PANEL * useLayout().fontScale;
   return (
     <Row wrap align="stretch">
       {Children.map(children, (panel) => (

@@ -56,7 +56,7 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
         <Words variant="hero" style={styles.hero}>
           {formatRate(total.percent)}
         </Words>
-        <Column gap="none" style={[styles.beside, { flexBasis: 110 * fontScale }]}>
+        <Column gap="none" style={[styles.beside, { flexBasis: 140 * fontScale }]}>
           <Words variant="strong">
             {total.counted > 0
               ? t("rate.of", { done: total.done, count: total.counted })

@@ -42,7 +42,7 @@ const Details = memo(function Details({ stats }) {
         <WeekdayPanel stats={stats} />
         <StepsPanel stats={stats} />
       </Pair>
-      <Pair minWidth={330}>
+      <Pair>
         <FinishPanel stats={stats} />
         {records}
       </Pair>

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { SPAN_KINDS } from "../../domain/stats/spans";
 import { Segments } from "../ui";
@@ -7,6 +8,14 @@ export function SpanTabs({ stats: { span, setKind } }) {
   const { t } = useTranslation("stats");
   const options = SPAN_KINDS.map((value) => ({ value, label: t(`span.${value}`) }));
   return (
-    <Segments label={t("span.label")} options={options} value={span.kind} onChange={setKind} />
+    <Segments
+      label={t("span.label")}
+      options={options}
+      value={span.kind}
+      onChange={setKind}
+      style={styles.tabs}
+    />
   );
 }
+
+const styles = StyleSheet.create({ tabs: { minWidth: 288 } });

@@ -41,7 +41,7 @@ export function Starting({ stage, stats: { view, child, streak }, tools }) {
 
   return (
     <>
-      <Pair minWidth={330}>
+      <Pair>
         <Card gap="none">
           <Blank pose="cheering" title={words("title")} message={words("message")} />
           <FirstWeek view={view} />

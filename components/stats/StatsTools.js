@@ -1,15 +1,13 @@
 import Download from "lucide-react-native/icons/download";
 import ScrollText from "lucide-react-native/icons/scroll-text";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Row } from "../ui";
-import { ExportSheet } from "./ExportSheet";
 import { openHistory } from "./links";
 
-export const StatsTools = memo(function StatsTools({ childId }) {
+export const StatsTools = memo(function StatsTools({ childId, setExporting }) {
   const { t } = useTranslation("stats");
-  const [isExporting, setIsExporting] = useState(false);
   return (
     <Row wrap gap="sm">
       <Button
@@ -24,9 +22,8 @@ export const StatsTools = memo(function StatsTools({ childId }) {
         variant="quiet"
         icon={Download}
         label={t("export.title")}
-        onPress={() => setIsExporting(true)}
+        onPress={() => setExporting(true)}
       />
-      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
     </Row>
   );
 });

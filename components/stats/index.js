@@ -1,4 +1,5 @@
 export { ChildReport } from "./ChildReport";
+export { ExportSheet } from "./ExportSheet";
 export { RoutineReport } from "./RoutineReport";
 export { SpanTabs } from "./SpanTabs";
 export { Starting } from "./Starting";

@@ -28,16 +28,17 @@ function AddChild() {
 
 function Shortcut({ name, icon, onPress }) {
   const { t } = useTranslation("today");
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
+  const isAcross = isWide && !isLargeText;
   return (
     <Card
       padding="none"
-      gap={isWide ? "sm" : "none"}
+      gap={isAcross ? "sm" : "none"}
       onPress={onPress}
-      style={[styles.tile, isWide && styles.across]}
+      style={[styles.tile, isAcross && styles.across]}
     >
       <Icon icon={icon} size={22} tone="primary" />
-      <Words variant={isWide ? "strong" : "label"} center>
+      <Words variant={isAcross ? "strong" : "label"} center>
         {t(`shortcuts.${name}`)}
       </Words>
     </Card>
@@ -50,8 +51,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     minHeight: sizes.field,
-    paddingTop: space.sm,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
     borderRadius: radius.lg,
   },
   across: { flexDirection: "row" },

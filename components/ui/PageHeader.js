@@ -12,7 +12,16 @@ import { Words } from "./Words";
 // A layout provides what every page under it shows beside its title, such as the offline chip.
 export const PageStatus = createContext(null);
 
-export function PageHeader({ title, eyebrow, leading, onBack, onClose, actions, style }) {
+export function PageHeader({
+  title,
+  eyebrow,
+  leading,
+  afterTitle,
+  onBack,
+  onClose,
+  actions,
+  style,
+}) {
   const { t } = useTranslation();
   const status = useContext(PageStatus);
   const leave = onBack ?? onClose;
@@ -40,6 +49,7 @@ export function PageHeader({ title, eyebrow, leading, onBack, onClose, actions, 
             </Words>
           ) : null}
         </View>
+        {afterTitle ? <View style={styles.afterTitle}>{afterTitle}</View> : null}
       </Row>
       <Row wrap gap="sm">
         {status}
@@ -53,5 +63,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: space.md, paddingBottom: space.sm },
   start: { maxWidth: "100%", minHeight: sizes.target },
   leave: { marginStart: -10, marginEnd: -space.xs },
+  afterTitle: { flexShrink: 1, marginStart: space.xs },
   titles: { flexShrink: 1 },
 });

@@ -2,12 +2,16 @@ import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
 import { radius, shadows, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Words } from "./Words";
 
 export function Segments({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const { isWide, isLargeText } = useLayout();
+  // Two and two look better than three and one.
+  const isPaired = isLargeText && !isWide && options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -20,7 +24,7 @@ export function Segments({ label, options, value, onChange, style }) {
             aria-checked={selected}
             repeatable
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isPaired && styles.half]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               {option.icon && <Icon icon={option.icon} size={14} tone={tone} />}
@@ -44,6 +48,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.sunken,
   },
   target: { flexDirection: "row", flexGrow: 1, minWidth: 64, minHeight: sizes.target, padding: 3 },
+  half: { flexBasis: "50%" },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

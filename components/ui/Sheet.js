@@ -27,7 +27,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isRoomy } = useLayout();
   const prefersCalm = usePrefersCalm();
   // Not a Pressable, which would take the keyboard's focus when the sheet opens.
   const closeOnTap = Platform.select({
@@ -40,14 +40,14 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
       <View style={styles.scrim} {...closeOnTap} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
+        style={[styles.stage, isRoomy && styles.centred, { paddingTop: insets.top + space.lg }]}
       >
         <View
           tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            isWide ? styles.floating : { paddingBottom: insets.bottom },
+            isRoomy ? styles.floating : { paddingBottom: insets.bottom },
             !scroll && styles.tall,
             !prefersCalm && styles.rising,
           ]}

@@ -9,6 +9,12 @@ async function lastMonth(page) {
   await page.getByTestId("records").waitFor();
 }
 
+async function lastYearsCoins(page) {
+  await lastMonth(page);
+  await page.getByRole("radio", { name: "Year" }).click();
+  await page.getByTestId("coins").evaluate((panel) => panel.scrollIntoView());
+}
+
 async function newFamily(server) {
   const family = await createServerFamily(server);
   const ava = await family.addChild();
@@ -19,6 +25,7 @@ async function newFamily(server) {
 
 export const stops = [
   { name: "month", path: STATS, reach: lastMonth },
+  { name: "year", path: STATS, reach: lastYearsCoins },
   {
     name: "free",
     path: STATS,

@@ -36,7 +36,7 @@ function ParentBar({ tabs }) {
       header={<Wordmark />}
       footer={({ compact }) => (
         <Column align={compact ? "center" : "stretch"}>
-          <HandOverButton compact={compact} variant="quiet" />
+          <HandOverButton compact={compact} />
         </Column>
       )}
     />

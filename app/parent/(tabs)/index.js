@@ -13,14 +13,14 @@ import { formatDay } from "../../../utils/format";
 export default function TodayScreen() {
   const { t } = useTranslation("today");
   const today = useToday();
-  const railHasHandOver = useLayout().isWide;
+  const { isWide: railHasHandOver, isLargeText } = useLayout();
   return (
     <Page
       inTabs
       wide
       title={t("title")}
-      eyebrow={formatDay(today, "full")}
-      actions={!railHasHandOver && <HandOverButton pill />}
+      eyebrow={formatDay(today, isLargeText ? "weekday" : "full")}
+      actions={!railHasHandOver && <HandOverButton prominent compact={isLargeText} />}
     >
       <Shortcuts />
       <ReminderBanner />

@@ -1,41 +1,55 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChildChips } from "../../../components/history";
-import { ChildReport, SpanTabs, Starting, StatsTools } from "../../../components/stats";
+import {
+  ChildReport,
+  ExportSheet,
+  SpanTabs,
+  Starting,
+  StatsTools,
+} from "../../../components/stats";
 import { Page } from "../../../components/ui";
 import { useChildStats } from "../../../hooks/stats/useChildStats";
-import { useLayout } from "../../../hooks/useLayout";
-
-// The window that the title, the rail and every control need to share one line.
-const TOOLBAR_WIDTH = 960;
-const CHIP_WIDTH = 50;
+import { useHeaderRoom } from "../../../hooks/stats/useHeaderRoom";
 
 export default function StatsScreen() {
   const { t } = useTranslation("stats");
   const { choice, stats, stage } = useChildStats();
-  const { width, fontScale } = useLayout();
+  const header = useHeaderRoom(choice.everyone.length);
   const scrollRef = useRef(null);
+  // Kept here, since turning a tablet moves the tools and would close a sheet of theirs.
+  const [isExporting, setExporting] = useState(false);
 
-  const hasToolbar = width / fontScale >= TOOLBAR_WIDTH + CHIP_WIDTH * choice.everyone.length;
+  const { child } = choice;
+  const chips = child && <ChildChips choice={choice} />;
   const tabs = stage === "underWay" && <SpanTabs stats={stats} />;
-  const tools = choice.child && <StatsTools childId={choice.child.id} />;
-  const actions = choice.child && (
+  const tools = child && <StatsTools childId={child.id} setExporting={setExporting} />;
+  const toolsBelow = !header.fitsTools && tools;
+  const toolbar = (
     <>
-      <ChildChips choice={choice} />
-      {hasToolbar && tabs}
-      {hasToolbar && tools}
+      {tabs}
+      {header.fitsTools && tools}
     </>
   );
 
   return (
-    <Page inTabs wide gap="md" title={t("title")} actions={actions} scrollRef={scrollRef}>
-      {!hasToolbar && tabs}
+    <Page
+      inTabs
+      wide
+      gap="md"
+      title={t("title")}
+      afterTitle={header.fitsTabs && chips}
+      actions={header.fitsTabs ? toolbar : chips}
+      scrollRef={scrollRef}
+    >
+      {!header.fitsTabs && tabs}
       {stage === "underWay" ? (
-        <ChildReport stats={stats} tools={!hasToolbar && tools} scrollRef={scrollRef} />
+        <ChildReport stats={stats} tools={toolsBelow} scrollRef={scrollRef} />
       ) : (
-        <Starting stage={stage} stats={stats} tools={!hasToolbar && tools} />
+        <Starting stage={stage} stats={stats} tools={toolsBelow} />
       )}
+      {isExporting && <ExportSheet onClose={() => setExporting(false)} />}
     </Page>
   );
 }
