@@ -45,12 +45,12 @@ export function ChildOverview({ child }) {
           </ListGroup>
         </Column>
         <Column gap="xl">
-          <Section name="routines" isEmpty={routines.length === 0} onAdd={page.addRoutine}>
+          <AddableList name="routines" isEmpty={routines.length === 0} onAdd={page.addRoutine}>
             <RoutineList routines={routines} />
-          </Section>
-          <Section name="daysOff" isEmpty={breaks.length === 0} onAdd={page.addDayOff}>
+          </AddableList>
+          <AddableList name="daysOff" isEmpty={breaks.length === 0} onAdd={page.addDayOff}>
             <BreakList breaks={breaks} step={3} />
-          </Section>
+          </AddableList>
           <DeleteChildButton child={child} />
         </Column>
       </Grid>
@@ -59,7 +59,7 @@ export function ChildOverview({ child }) {
   );
 }
 
-function Section({ name, isEmpty, onAdd, children }) {
+function AddableList({ name, isEmpty, onAdd, children }) {
   const { t } = useTranslation("today");
   return (
     <Column gap="sm">

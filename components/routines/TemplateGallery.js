@@ -42,14 +42,14 @@ function AgeGroup({ age, onChoose }) {
       <SectionHeading title={t(`templates.ages.${age}`)} />
       <Grid minWidth={300}>
         {names.map((name) => (
-          <TemplateCard key={name} name={name} onPress={() => onChoose(name)} />
+          <ReadyMadeRoutine key={name} name={name} onPress={() => onChoose(name)} />
         ))}
       </Grid>
     </Column>
   );
 }
 
-function TemplateCard({ name, onPress }) {
+function ReadyMadeRoutine({ name, onPress }) {
   const routine = routineFromTemplate(name);
   return (
     <Card gap="none" onPress={onPress} style={styles.card}>

@@ -16,6 +16,8 @@ export function Meter({
 }) {
   const { colors } = useTheme();
   const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
+  // A little progress is a whole dot, not a sliver.
+  const filled = { height, width: `${percent}%`, minWidth: value > 0 ? height : 0 };
   const meaning = label && {
     accessible: true,
     role: "progressbar",
@@ -29,7 +31,7 @@ export function Meter({
       {...meaning}
       style={[styles.bar, { height, backgroundColor: colors[track] }, grow && styles.grow, style]}
     >
-      <View style={[styles.bar, { height, width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <View style={[styles.bar, filled, { backgroundColor: colors[tone] }]} />
     </View>
   );
 }

@@ -19,5 +19,5 @@ export function SectionHeading({ title, action }) {
   );
 }
 
-// The action keeps its full touch target without making the heading much taller.
-const styles = StyleSheet.create({ action: { maxWidth: "100%", marginVertical: -space.xs } });
+// The action keeps its full touch target without making the heading taller.
+const styles = StyleSheet.create({ action: { maxWidth: "100%", marginVertical: -space.md } });
