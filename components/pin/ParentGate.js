@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { InFrontContext } from "../../context/InFrontContext";
+import { sizes } from "../../design";
 import { useIsParentMode, useParentVisit } from "../../hooks/useParentMode";
 import { Column, EmojiTile, Page, Words } from "../ui";
 import { PinCheck } from "./PinCheck";
@@ -58,5 +59,5 @@ function PinScreen({ onPass }) {
 const styles = StyleSheet.create({
   open: { flex: 1 },
   locked: { display: "none" },
-  centred: { flexGrow: 1 },
+  centred: { flexGrow: 1, alignSelf: "center", width: "100%", maxWidth: sizes.form },
 });

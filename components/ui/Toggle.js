@@ -5,7 +5,7 @@ import { radius } from "../../design";
 import { ListRow } from "./ListRow";
 
 // The whole row is the switch: one large target, and one stop for a screen reader.
-export function Toggle({ label, hint, value, onChange, icon, emoji, leading, disabled }) {
+export function Toggle({ label, hint, value, onChange, icon, leading }) {
   const styles = useStyles();
   return (
     <ListRow
@@ -14,12 +14,10 @@ export function Toggle({ label, hint, value, onChange, icon, emoji, leading, dis
       title={label}
       subtitle={hint}
       icon={icon}
-      emoji={emoji}
       leading={leading}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+        <View style={[styles.track, value && styles.trackOn]}>
           <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       }
@@ -47,5 +45,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   thumbOn: { width: 24, height: 24, margin: 0, backgroundColor: colors.onAccent },
-  disabled: { opacity: 0.4 },
 }));
