@@ -172,6 +172,19 @@ test("a timer pauses, outlives a sibling's turn, chimes once and ticks nothing",
   expect(await chimes()).toHaveLength(1);
 });
 
+test("ticking a timed step moves no other step under the finger", async ({
+  server,
+  openDevice,
+}) => {
+  const family = await createMorningFamily(server, { routine: TIMED });
+  const page = await openDevice(family, checklistPath(family.ava, family.morning), TABLET);
+  await expect(button(page, /^Start the timer/)).toBeVisible();
+  const before = await step(page, "Get dressed").boundingBox();
+  await step(page, "Brush my teeth").tap({ position: { x: 40, y: 40 } });
+  await expect(button(page, /^Start the timer/)).toBeHidden();
+  expect(await step(page, "Get dressed").boundingBox()).toEqual(before);
+});
+
 test("a run sent back keeps its ticks, reads the note and points at the step", async ({
   server,
   openDevice,

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { ChildTheme, themedStyles } from "../../context/ThemeContext";
-import { radius, sizes, space } from "../../design";
+import { radius, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
-import { formatDuration } from "../../utils/format";
-import { Column, Emoji, Pill, Row, Words } from "../ui";
+import { Column, Emoji, Row, Words } from "../ui";
 import { ProgressPath } from "./ProgressPath";
 import { StepCard } from "./StepCard";
+import { StepDuration } from "./StepDuration";
 
 /** A draft routine as the child will see it. Its steps can be tried, and nothing is saved. */
 export function ChecklistPreview({ routine, color }) {
@@ -48,18 +48,13 @@ function Rehearsal({ title, icon, coinValue, steps }) {
             shape={isLargeText || isNarrow ? "stacked" : "snug"}
             isDone={!left.includes(step)}
             isNext={step === left[0]}
-            timer={step.seconds > 0 && left.includes(step) && <Duration seconds={step.seconds} />}
+            timer={step.seconds > 0 && <StepDuration step={step} isDone={ticked[step.id]} />}
             onPress={({ id }) => setTicked({ ...ticked, [id]: !ticked[id] })}
           />
         ))}
       </Column>
     </View>
   );
-}
-
-function Duration({ seconds }) {
-  const styles = useStyles();
-  return <Pill style={styles.duration} size="large" emoji="⏱️" label={formatDuration(seconds)} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -77,6 +72,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.child,
     backgroundColor: colors.accentSoft,
   },
-  duration: { minHeight: sizes.childTarget },
   steps: { padding: space.sm, paddingTop: space.md },
 }));

@@ -7,14 +7,14 @@ import { useFinish } from "../../hooks/checklist/useFinish";
 import { useLayout } from "../../hooks/useLayout";
 import { Coin } from "../art";
 import { Confetti } from "../celebrate";
-import { Balance, ChildFrame, PictureRow, Scene, SwitchAvatar, TickMark } from "../child";
+import { Balance, ChildFrame, Headline, PictureRow, Scene, SwitchAvatar, TickMark } from "../child";
 import { PinCheck } from "../pin";
 import { Button, ChunkyButton, ChunkyCard, Column, DoubleTapGuard, Row, Sheet, Words } from "../ui";
 import { ProudWren } from "./ProudWren";
 
 export function Finish({ checklist }) {
   const { t } = useTranslation("checklist");
-  const { isShort, isNarrow, isLargeText } = useLayout();
+  const { isRoomy, isShort, isNarrow } = useLayout();
   const finish = useFinish(checklist);
   const { routine } = checklist;
   const isSnug = isShort || isNarrow;
@@ -39,11 +39,16 @@ export function Finish({ checklist }) {
       }
     >
       <Scene picture={<ProudWren pose={finish.isWaiting ? "cheering" : "carrying"} />}>
-        <Words variant={isSnug || isLargeText ? "title" : "display"} heading={1} center>
-          {finish.title}
-        </Words>
+        <Headline>{finish.title}</Headline>
         {!isSnug && (
-          <PictureRow round items={routine.steps} most={6} size={52} tone="card" justify="center" />
+          <PictureRow
+            round
+            items={routine.steps}
+            most={6}
+            size={isRoomy ? 72 : 52}
+            tone="card"
+            justify="center"
+          />
         )}
         <CoinsCard {...finish} />
         {finish.isWaiting && (

@@ -45,9 +45,8 @@ export function OneStep({ checklist }) {
 
 function Caption({ runId, step, following }) {
   const { t } = useTranslation("checklist");
-  const { isWide, isShort, isNarrow, isLargeText } = useLayout();
+  const { isRoomy, isNarrow, isLargeText } = useLayout();
   const label = step?.label ?? t("allTicked");
-  const isRoomy = isWide && !isShort;
   const isSnug = isLargeText || isNarrow || (!isRoomy && label.length > LONG_LABEL);
   return (
     <>

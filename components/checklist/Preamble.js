@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useSentBack } from "../../hooks/checklist/useSentBack";
+import { useLayout } from "../../hooks/useLayout";
 import { useRecord } from "../../hooks/useRecords";
 import { formatList } from "../../utils/format";
 import { PictureRow, WrenSays } from "../child";
@@ -12,16 +13,17 @@ import { useBandTitleSize } from "./useBandTitleSize";
 export function Preamble({ checklist }) {
   const { title } = checklist.routine;
   const isInBand = Boolean(useBandTitleSize(title));
+  const { isLargeText } = useLayout();
   const sentBack = useSentBack(checklist);
   return (
     <>
       {!isInBand && (
-        <Words variant="step" heading={1} center>
+        <Words variant={isLargeText ? "childLabel" : "step"} heading={1} center>
           {title}
         </Words>
       )}
       {sentBack && (
-        <WrenSays pose="thinking" {...sentBack}>
+        <WrenSays centred pose="thinking" {...sentBack}>
           <StepsToRedo checklist={checklist} />
         </WrenSays>
       )}

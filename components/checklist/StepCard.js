@@ -30,6 +30,19 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
     </Column>
   );
 
+  const mark = (
+    <View style={centred ? styles.cornerMark : styles.mark}>
+      {isDone ? (
+        <Moving move={cheers && "pop"}>
+          <TickMark size={MARK} />
+        </Moving>
+      ) : (
+        <View style={[styles.ring, isNext && styles.nextRing]} />
+      )}
+      {cheers && <Burst turn={turn} />}
+    </View>
+  );
+
   return (
     <View ref={ref} collapsable={false} style={styles.fill}>
       <ChunkyCard
@@ -50,17 +63,9 @@ export function StepCard({ ref, step, turn, shape, isDone, isNext, isRedo, timer
             </EmojiTile>
           </Moving>
           {beside && label}
-          <View style={centred ? styles.cornerMark : styles.mark}>
-            {isDone ? (
-              <Moving move={cheers && "pop"}>
-                <TickMark size={MARK} />
-              </Moving>
-            ) : (
-              <View style={[styles.ring, isNext && styles.nextRing]} />
-            )}
-            {cheers && <Burst turn={turn} />}
-          </View>
+          {!centred && mark}
         </Row>
+        {centred && mark}
         {!beside && label}
         {timer && <TimerRoom />}
       </ChunkyCard>
@@ -82,7 +87,7 @@ function variantOf({ isDone, isNext, isRedo }) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
-  tile: { paddingTop: space.xl, paddingBottom: space.lg },
+  tile: { justifyContent: "center", paddingTop: space.xl, paddingBottom: space.lg },
   redo: { borderColor: colors.gold },
   eyes: { position: "absolute", top: -space.sm, end: -space.sm },
   ring: {
@@ -94,5 +99,5 @@ const useStyles = themedStyles((colors) => ({
   },
   nextRing: { borderWidth: 4, borderColor: colors.accent, backgroundColor: colors.accentSoft },
   mark: { marginStart: space.xxxl },
-  cornerMark: { position: "absolute", top: -space.sm, end: 0 },
+  cornerMark: { position: "absolute", top: space.md, end: space.md },
 }));

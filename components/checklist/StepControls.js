@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   speaker: { alignSelf: "flex-end", marginEnd: MARK, opacity: 0.6 },
   level: { marginVertical: "auto" },
   inCorner: { alignSelf: "flex-start" },
-  timer: { alignSelf: "flex-start", maxWidth: "100%" },
+  timer: { alignSelf: "flex-start", maxWidth: "100%", pointerEvents: "box-none" },
   centred: { alignSelf: "center" },
 });

@@ -5,6 +5,7 @@ import { nextStep } from "../../domain/steps";
 import { useReadAloud } from "../../hooks/checklist/useReadAloud";
 import { useReveal } from "../../hooks/checklist/useReveal";
 import { useSteps } from "../../hooks/checklist/useSteps";
+import { useHasBecome } from "../../hooks/child/useHasBecome";
 import { useLayout } from "../../hooks/useLayout";
 import { ChildBody } from "../child";
 import { Grid } from "../ui";
@@ -12,6 +13,7 @@ import { arrangeSteps } from "./arrangeSteps";
 import { BigButton } from "./BigButton";
 import { Preamble } from "./Preamble";
 import { StepCard } from "./StepCard";
+import { StepDuration } from "./StepDuration";
 import { TimerButton } from "./TimerButton";
 
 export function StepList({ checklist }) {
@@ -34,6 +36,7 @@ export function StepList({ checklist }) {
 function Step({ checklist, step, width, reveal, ...look }) {
   const card = useRef(null);
   const state = useSteps(checklist, (stateOf) => stateOf(step));
+  const isJustDone = useHasBecome(state === "done");
   const isNext = useSteps(
     checklist,
     (stateOf) => nextStep(checklist.routine.steps, stateOf) === step,
@@ -48,6 +51,12 @@ function Step({ checklist, step, width, reveal, ...look }) {
     return () => clearTimeout(pause);
   }, [isNext, reveal, width]);
 
+  function timer() {
+    if (state !== "done") return <TimerButton withRing runId={checklist.runId} step={step} />;
+    // If the card shrank on its tick, the next step would slide under the finger.
+    return isJustDone && <StepDuration isDone step={step} />;
+  }
+
   return (
     <StepCard
       ref={card}
@@ -55,10 +64,7 @@ function Step({ checklist, step, width, reveal, ...look }) {
       isDone={state !== "todo"}
       isRedo={state === "redo"}
       isNext={isNext}
-      timer={
-        step.seconds > 0 &&
-        state !== "done" && <TimerButton withRing runId={checklist.runId} step={step} />
-      }
+      timer={step.seconds > 0 && timer()}
       onPress={checklist.pressStep}
       {...look}
     />

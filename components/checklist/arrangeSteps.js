@@ -1,10 +1,11 @@
 const WIDEST_TILE = 440;
+const FEW_STEPS = 6;
 const TALL_PHONE = 780;
 
 /** The `shape` of each StepCard, and the props of their Grid. Fewer steps get bigger pictures. */
 export function arrangeSteps(count, layout) {
-  const { isWide, isShort, isLandscape, fontScale } = layout;
-  if (!isWide || isShort) {
+  const { isRoomy, isLandscape, fontScale } = layout;
+  if (!isRoomy) {
     return {
       shape: phoneShape(count, layout),
       minWidth: 340,
@@ -12,16 +13,22 @@ export function arrangeSteps(count, layout) {
       gap: "sm",
     };
   }
-  const across = (isLandscape ? 3 : 2) + (count > 6 ? 1 : 0);
+  const across = (isLandscape ? 3 : 2) + (count > FEW_STEPS ? 1 : 0);
   const maxColumns = count === 4 ? 2 : Math.min(count, across);
   const maxWidth = maxColumns * WIDEST_TILE * fontScale;
   return {
-    shape: count <= 2 ? "poster" : "tile",
+    shape: tabletShape(count, layout),
     minWidth: 180,
     maxColumns,
     gap: "lg",
+    justify: "center",
     style: { alignSelf: "center", width: "100%", maxWidth, marginVertical: "auto" },
   };
+}
+
+function tabletShape(count, { isLargeText }) {
+  if (count <= 2) return "poster";
+  return count > FEW_STEPS || isLargeText ? "smallTile" : "tile";
 }
 
 function phoneShape(count, { height, isWide, isNarrow, isLargeText }) {

@@ -11,6 +11,7 @@ export const STEP_SHAPES = {
   row: { picture: 64, words: "step", beside: true, timerUnderWords: true },
   tall: { picture: 88, words: "step", beside: true, timerUnderWords: true },
   stacked: { picture: 64, words: "childLabel" },
+  smallTile: { picture: 104, words: "step", centred: true },
   tile: { picture: 128, words: "title", longWords: "step", centred: true },
   poster: { picture: 200, words: "title", longWords: "step", centred: true },
 };

@@ -4,6 +4,7 @@ export { ChildBackdrop } from "./ChildBackdrop";
 export { ChildBody } from "./ChildBody";
 export { ChildFrame } from "./ChildFrame";
 export { ChildPage } from "./ChildPage";
+export { Headline } from "./Headline";
 export { LookAgainMark } from "./LookAgainMark";
 export { PictureRow } from "./PictureRow";
 export { SayButton } from "./SayButton";

@@ -6,7 +6,7 @@ import { space } from "../../design";
 import { useTrophies } from "../../hooks/trophies/useTrophies";
 import { useLayout } from "../../hooks/useLayout";
 import { Balance, ChildFrame, openPicker, SwitchAvatar, useChildColumn } from "../child";
-import { StreakCard } from "../trophies";
+import { StreakCard, streakSign } from "../trophies";
 import { Column, RoundButton, Row, StreakPill, Words } from "../ui";
 import { PetWren } from "./PetWren";
 
@@ -16,7 +16,7 @@ const ROOM_FOR_WREN = 1000;
 /** The frame of a child's day: a greeting, their coins and their streak. */
 export function DayPage({ name, partOfDay, streak, withWren, children }) {
   const { t } = useTranslation("child");
-  const { width, isWide, isNarrow, isShort, isLargeText } = useLayout();
+  const { width, isWide, isRoomy, isNarrow, isLargeText } = useLayout();
   const { isCramped } = useChildColumn();
   const nameSize = isCramped || isLargeText ? "title" : "display";
 
@@ -31,7 +31,7 @@ export function DayPage({ name, partOfDay, streak, withWren, children }) {
     </Column>
   );
   const avatar = <SwitchAvatar size={isCramped ? 56 : 64} />;
-  const flame = <StreakPill size="large" days={streak} />;
+  const flame = <StreakPill size="large" days={streak} emoji={streakSign(streak)} />;
   const siblings = (
     <RoundButton
       size="child"
@@ -89,7 +89,7 @@ export function DayPage({ name, partOfDay, streak, withWren, children }) {
         </Row>
       )}
       {children}
-      {isWide && !isShort && <WeekSoFar />}
+      {isRoomy && <WeekSoFar />}
     </ChildFrame>
   );
 }

@@ -16,10 +16,9 @@ const SIGNS = { later: "⏰", ready: "🎉", sent_back: "👀" };
 export function LeadCard({ item, today, onOpen }) {
   const { t } = useTranslation("child");
   const styles = useStyles();
-  const { isNarrow, isWide, isShort, isLargeText } = useLayout();
+  const { isNarrow, isRoomy, isShort, isLargeText } = useLayout();
   const { line, spoken } = useRoutineWords(item, today);
   const { routine, status } = item;
-  const isRoomy = isWide && !isShort;
   const isSnug = isLargeText || isNarrow || (!isRoomy && routine.title.length > LONG_TITLE);
   const ink = status === "later" ? "accent" : "onAccent";
 

@@ -4,7 +4,8 @@ import { themedStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatRelativeDay, formatTime } from "../../utils/format";
-import { Blank, ChunkyCard, Column, Emoji, Row, Words } from "../ui";
+import { Wren } from "../art";
+import { ChunkyCard, Column, Emoji, Row, Words } from "../ui";
 
 const POSES = { allDone: "cheering", dayOff: "holiday", free: "sleeping" };
 
@@ -12,16 +13,18 @@ const POSES = { allDone: "cheering", dayOff: "holiday", free: "sleeping" };
 export function RestCard({ mood, next, today }) {
   const { t } = useTranslation("child");
   const styles = useStyles();
-  const { isNarrow } = useLayout();
+  const { height, isRoomy, isLargeText } = useLayout();
   return (
     <ChunkyCard padding="md" gap="none" style={styles.card}>
-      <Blank
-        chunky
-        compact={isNarrow}
-        pose={POSES[mood]}
-        title={t(`rest.${mood}.title`)}
-        message={t(`rest.${mood}.message`)}
-      />
+      <Column align="center" justify="center" gap="sm" style={styles.scene}>
+        <Wren pose={POSES[mood]} size={height / (isRoomy ? 3.6 : 5)} />
+        <Words variant={isRoomy && !isLargeText ? "display" : "title"} heading={2} center>
+          {t(`rest.${mood}.title`)}
+        </Words>
+        <Words variant="lead" tone="muted" center>
+          {t(`rest.${mood}.message`)}
+        </Words>
+      </Column>
       {next && (
         <Row justify="center" style={styles.next}>
           <Emoji emoji={next.routine.icon} size={40} />
@@ -41,7 +44,8 @@ export function RestCard({ mood, next, today }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexGrow: 1, maxHeight: 420 },
+  card: { flexGrow: 1 },
+  scene: { flexGrow: 1, padding: space.md },
   next: { padding: space.md, borderRadius: radius.xl, backgroundColor: colors.sunken },
   words: { flexShrink: 1 },
 }));

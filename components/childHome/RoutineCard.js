@@ -22,7 +22,7 @@ const LOOKS = {
 export function RoutineCard({ item, today, onOpen }) {
   const styles = useStyles();
   const { line, spoken } = useRoutineWords(item, today);
-  const { isWide, isShort } = useLayout();
+  const { isRoomy } = useLayout();
   const { routine, status } = item;
   const { tone = "muted", variant } = LOOKS[status] ?? {};
   return (
@@ -42,9 +42,7 @@ export function RoutineCard({ item, today, onOpen }) {
           <Meter value={item.doneCount} max={item.stepCount} style={styles.meter} />
         )}
       </CardHeading>
-      {isWide && !isShort && !isHandedIn(item.run) && (
-        <StepPictures item={item} most={5} size={52} />
-      )}
+      {isRoomy && !isHandedIn(item.run) && <StepPictures item={item} most={5} size={52} />}
     </ChunkyCard>
   );
 }

@@ -7,20 +7,23 @@ import { space } from "../../design";
 import { useChildPicker } from "../../hooks/child/useChildPicker";
 import { useLayout } from "../../hooks/useLayout";
 import { Logo } from "../art";
+import { useChildColumn } from "../child";
 import { OfflineChip } from "../shell";
 import { Blank, Button, Column, Grid, Page, Row, Words } from "../ui";
 import { ChildTile } from "./ChildTile";
 
-const WIDEST_TILE = 320;
+const WIDEST_TILE = 360;
 
 export function ChildPicker() {
   const { t } = useTranslation("child");
   const { children, pick, leave } = useChildPicker();
-  const { fontScale, isLandscape, isShort, isNarrow, isWide } = useLayout();
+  const { fontScale, isLandscape, isShort, isNarrow, isRoomy } = useLayout();
+  const { isCramped } = useChildColumn();
   const columns = columnsFor(children.length, isLandscape);
   const isSnug = isShort || isNarrow || children.length > 4;
   const phoneTile = isSnug ? "small" : "medium";
-  const tileSize = isWide && !isShort ? "large" : phoneTile;
+  const tabletTile = children.length <= 2 && !isCramped ? "huge" : "large";
+  const tileSize = isRoomy ? tabletTile : phoneTile;
   const Title = isSnug ? Row : Column;
 
   const grownUps = (

@@ -9,9 +9,10 @@ import { PictureRow, TickMark } from "../child";
 import { Avatar, ChunkyCard, EmojiTile, Pill, Words } from "../ui";
 
 const SIZES = {
-  small: { avatar: 72, picture: 36, nameFits: 7 },
-  medium: { avatar: 104, picture: 40, nameFits: 10 },
-  large: { avatar: 152, picture: 60, nameFits: 14 },
+  small: { avatar: 72, picture: 36, nameFits: 7, inset: space.md },
+  medium: { avatar: 104, picture: 40, nameFits: 10, inset: space.lg },
+  large: { avatar: 152, picture: 60, nameFits: 14, inset: space.lg },
+  huge: { avatar: 220, picture: 72, nameFits: 14, inset: space.xxxl },
 };
 const RESTING = { dayOff: "🏖️", free: "🪁" };
 
@@ -19,7 +20,7 @@ const RESTING = { dayOff: "🏖️", free: "🪁" };
 export function ChildTile({ child, size, onPress }) {
   const { t } = useTranslation("child");
   const { mood, left, runningTimerId } = useChildGlance(child.id);
-  const { avatar, picture, nameFits } = SIZES[size];
+  const { avatar, picture, nameFits, inset } = SIZES[size];
   const status = t(`picker.${mood}`, { count: left.length });
   const spoken = t(mood === "busy" ? "picker.cardWithRoutines" : "picker.card", {
     name: child.name,
@@ -34,9 +35,9 @@ export function ChildTile({ child, size, onPress }) {
       gap="sm"
       label={spoken}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { paddingTop: inset, paddingBottom: inset - space.xs }]}
     >
-      <Avatar onTint child={child} size={avatar} style={styles.avatar} />
+      <Avatar onTint child={child} size={avatar} />
       <Words variant={child.name.length > nameFits ? "childLabel" : "title"} center>
         {child.name}
       </Words>
@@ -71,5 +72,4 @@ function Countdown({ id }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: "center" },
-  avatar: { marginTop: space.xs },
 });

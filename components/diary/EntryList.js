@@ -20,7 +20,8 @@ export function EntryList({ childId, entryPath, intro, empty }) {
   const { status, keys } = useKeys();
   const isDiary = childId !== null;
   const isReady = status === "ready";
-  const isSplit = isDiary && isReady && isWide && isLandscape && !isLargeText;
+  const isSplit = isDiary && isWide && isLandscape && !isLargeText;
+  const lead = isReady ? intro : <KeyNotice isDiary={isDiary} />;
 
   const list = (
     <FlatList
@@ -32,9 +33,7 @@ export function EntryList({ childId, entryPath, intro, empty }) {
       initialNumToRender={4}
       windowSize={5}
       renderItem={({ item }) => <EntryCard entry={item} keys={keys} entryPath={entryPath} />}
-      ListHeaderComponent={
-        isSplit ? null : <Column>{isReady ? intro : <KeyNotice isDiary={isDiary} />}</Column>
-      }
+      ListHeaderComponent={isSplit ? null : <Column>{lead}</Column>}
       ListEmptyComponent={isReady ? empty : null}
       style={styles.half}
       contentContainerStyle={styles.content}
@@ -45,7 +44,7 @@ export function EntryList({ childId, entryPath, intro, empty }) {
   return (
     <Row grow gap="xl" align="stretch">
       <ScrollView tabIndex={0} style={styles.half} contentContainerStyle={styles.content}>
-        {intro}
+        {lead}
       </ScrollView>
       {list}
     </Row>

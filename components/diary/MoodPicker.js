@@ -10,7 +10,7 @@ import { Emoji, Grid, Touchable, Words } from "../ui";
 export function MoodPicker({ moods = EVERY_MOOD, value, onChange }) {
   const { t } = useTranslation("diary");
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
+  const { isRoomy } = useLayout();
   const isChoice = value !== undefined;
   return (
     <Grid
@@ -29,7 +29,7 @@ export function MoodPicker({ moods = EVERY_MOOD, value, onChange }) {
             onPress={() => onChange(isChosen ? null : mood)}
             style={[styles.mood, isChosen && styles.chosen]}
           >
-            <Emoji emoji={MOODS[mood]} size={isWide && !isShort ? 64 : 46} />
+            <Emoji emoji={MOODS[mood]} size={isRoomy ? 64 : 46} />
             <Words variant="caption" tone={isChosen ? "text" : "muted"} center>
               {t(`moods.${mood}`)}
             </Words>

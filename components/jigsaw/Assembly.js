@@ -2,11 +2,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
+import { useTheme } from "../../context/ThemeContext";
 import { Photo } from "../photo";
 import { Cardboard } from "./Cardboard";
 
 export function Ghost({ uri }) {
-  return <Photo uri={uri} style={styles.ghost} />;
+  const { isDark } = useTheme();
+  return <Photo uri={uri} style={[styles.ghost, isDark && styles.onDark]} />;
 }
 
 /** Fills a square parent. Cut as one shape, so no hairline of board shows between neighbours. */
@@ -21,4 +23,8 @@ export const PlacedPieces = memo(function PlacedPieces({ cut, uri, placed }) {
   );
 });
 
-const styles = StyleSheet.create({ ghost: { position: "absolute", opacity: 0.24 } });
+const styles = StyleSheet.create({
+  ghost: { position: "absolute", opacity: 0.24 },
+  // A night-time photo would be lost on a dark board.
+  onDark: { opacity: 0.38 },
+});

@@ -31,7 +31,7 @@ export function Jigsaw({ puzzle, ...rest }) {
 
 function Round({ puzzle, childId, round, title, onBack, onReplay }) {
   const styles = useStyles();
-  const { isWide, isLandscape, isShort } = useLayout();
+  const { isWide, isRoomy, isLandscape } = useLayout();
   const game = useJigsaw({ puzzle, childId, round });
   const table = useJigsawTable(game);
   const hasToolsAbove = isWide || isLandscape;
@@ -39,7 +39,7 @@ function Round({ puzzle, childId, round, title, onBack, onReplay }) {
 
   return (
     <GestureHandlerRootView style={styles.screen}>
-      <SafeAreaView role="main" style={[styles.page, isWide && !isShort && styles.roomy]}>
+      <SafeAreaView role="main" style={[styles.page, isRoomy && styles.roomy]}>
         <PlayHeader title={title} onBack={onBack}>
           {hasToolsAbove && tools}
         </PlayHeader>
@@ -49,7 +49,7 @@ function Round({ puzzle, childId, round, title, onBack, onReplay }) {
               {game.isWhole && (
                 <WellDone
                   finishedOn={puzzle.finishedOn}
-                  height={table.layout.tray.frame.height}
+                  tray={table.layout.tray.frame}
                   onReplay={onReplay}
                 />
               )}

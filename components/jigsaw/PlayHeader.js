@@ -9,8 +9,7 @@ import { Row, Words } from "../ui";
 /** Always one row, so that losing the connection never moves the board under a child's hand. */
 export function PlayHeader({ title, onBack, children }) {
   const { t } = useTranslation();
-  const { isWide, isShort, isLargeText } = useLayout();
-  const isRoomy = isWide && !isShort;
+  const { isRoomy, isLargeText } = useLayout();
   const [usual, enlarged] = isRoomy ? ["title", "childLabel"] : ["step", "label"];
   const iconOnly = { label: "", spoken: t("offline"), style: styles.iconOnly };
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useOpenFamily } from "../../context/FamilyContext";
 import { formatCountdown } from "../../utils/format";
-import { Blank, Button, Pill, Row, Sheet, Words } from "../ui";
+import { Blank, Button, Pill, Sheet, Words } from "../ui";
 import { KeyCode } from "./KeyCode";
 
 export function DeviceCodeSheet({ code, expiresAt, onRenew, onClose }) {
@@ -15,10 +15,9 @@ export function DeviceCodeSheet({ code, expiresAt, onRenew, onClose }) {
       {seconds > 0 ? (
         <>
           <Words tone="muted">{t("device.steps")}</Words>
-          <KeyCode code={code} />
-          <Row justify="center">
+          <KeyCode code={code}>
             <Pill icon={Timer} label={t("device.timeLeft", { time: formatCountdown(seconds) })} />
-          </Row>
+          </KeyCode>
           <Button large label={t("done")} onPress={onClose} />
         </>
       ) : (

@@ -9,7 +9,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { Column, Row, Words } from "../ui";
 
 /** A code to scan, and the same code to type. The QR is black on white in either appearance. */
-export const KeyCode = memo(function KeyCode({ code }) {
+export const KeyCode = memo(function KeyCode({ code, children }) {
   const { t } = useTranslation("diary");
   const { isShort, isNarrow } = useLayout();
   const { size, data } = encode(code, { ecc: "M", border: 4 });
@@ -28,20 +28,24 @@ export const KeyCode = memo(function KeyCode({ code }) {
           <Path d={squares.join("")} fill="black" />
         </Svg>
       </View>
-      <Words
-        selectable
-        center
-        testID="key-code"
-        variant={isShort || isNarrow ? "section" : "step"}
-        style={styles.code}
-      >
-        {lines.join("\n")}
-      </Words>
+      <Column align="center" style={styles.typed}>
+        <Words
+          selectable
+          center
+          testID="key-code"
+          variant={isShort || isNarrow ? "section" : "step"}
+          style={styles.code}
+        >
+          {lines.join("\n")}
+        </Words>
+        {children}
+      </Column>
     </Frame>
   );
 });
 
 const styles = StyleSheet.create({
   qr: { borderRadius: radius.lg, overflow: "hidden" },
+  typed: { flexShrink: 1, maxWidth: "100%" },
   code: { fontFamily: fonts.bold, letterSpacing: 2 },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { sizes } from "../../design";
 import { Column, EmojiTile, Words } from "../ui";
 
 const LOOKS = { ready: { emoji: "🔑", tone: "good" }, locked: { emoji: "🔒", tone: "neutral" } };
@@ -7,7 +9,7 @@ const LOOKS = { ready: { emoji: "🔑", tone: "good" }, locked: { emoji: "🔒",
 export function KeyStatus({ status }) {
   const { t } = useTranslation("diary");
   return (
-    <Column align="center" gap="sm" aria-live="polite">
+    <Column align="center" gap="sm" aria-live="polite" style={styles.status}>
       <EmojiTile round size={88} {...LOOKS[status]} />
       <Words variant="step" heading={2} center>
         {t(`keys.${status}.title`)}
@@ -18,3 +20,7 @@ export function KeyStatus({ status }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { alignSelf: "center", width: "100%", maxWidth: sizes.sheet },
+});

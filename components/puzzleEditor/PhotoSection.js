@@ -17,7 +17,8 @@ import { Banner, Button, Column, Emoji, Row, Words } from "../ui";
 import { CropControls } from "./CropControls";
 
 // Leaves some page to scroll by, since a finger on the photo moves the photo.
-const HEIGHT_SHARE = 0.56;
+const HEIGHT_SHARE = 0.64;
+const LARGEST = 540;
 
 export function PhotoSection({ editor: { id, control, draft, uri, needsPhoto } }) {
   const { t } = useTranslation("puzzles");
@@ -25,7 +26,8 @@ export function PhotoSection({ editor: { id, control, draft, uri, needsPhoto } }
   const pieces = useWatch({ control, name: "pieces" });
   const cut = useMemo(() => cutPuzzle(id, pieces), [id, pieces]);
   const [width, setWidth] = useState(0);
-  const size = Math.floor(Math.min(width, useLayout().height * HEIGHT_SHARE));
+  const { height, isRoomy } = useLayout();
+  const size = Math.floor(Math.min(width, LARGEST, height * HEIGHT_SHARE));
   const { photo, crop, setCrop, problem, source } = draft;
 
   return (
@@ -47,8 +49,12 @@ export function PhotoSection({ editor: { id, control, draft, uri, needsPhoto } }
         </>
       )}
       {needsPhoto && !photo && (
-        <Column align="center" style={styles.invitation}>
-          <Emoji emoji="🖼️" size={72} />
+        <Column
+          align="center"
+          justify="center"
+          style={[styles.invitation, isRoomy && { minHeight: size }]}
+        >
+          <Emoji emoji="🖼️" size={isRoomy ? 128 : 72} />
           <Words variant="step" center>
             {t("editor.invitation")}
           </Words>

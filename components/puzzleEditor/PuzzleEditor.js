@@ -15,7 +15,7 @@ import { UploadSheet } from "./UploadSheet";
 /** Makes a puzzle, or edits `puzzle`. */
 export function PuzzleEditor({ puzzle }) {
   const { t } = useTranslation("puzzles");
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const editor = usePuzzleEditor(puzzle);
   const closed = editor.isReadOnly && { title: puzzle.title || t("untitled"), actions: null };
 
@@ -28,13 +28,13 @@ export function PuzzleEditor({ puzzle }) {
 
   return (
     <EditorPage
-      wide={isWide}
+      wide={isLandscape}
       scrollRef={page}
       editor={editor}
       title={t(puzzle ? "editor.edit" : "editor.new")}
       {...closed}
     >
-      <Grid minWidth={320} maxColumns={2} gap={isWide ? "xxl" : "lg"}>
+      <Grid minWidth={320} maxColumns={isLandscape ? 2 : 1} gap={isWide ? "xxl" : "lg"}>
         <Column>
           <PhotoSection editor={editor} />
           {puzzle && !editor.draft.photo && <PhotoStatus puzzle={puzzle} />}

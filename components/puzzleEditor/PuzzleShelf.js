@@ -37,7 +37,7 @@ export function PuzzleShelf() {
   };
 
   return (
-    <Column gap="sm">
+    <Column>
       <SectionHeading
         title={t("title")}
         action={puzzles.length > 0 && <Button variant="text" {...add} />}

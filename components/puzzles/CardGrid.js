@@ -2,6 +2,6 @@ import { useLayout } from "../../hooks/useLayout";
 import { Grid } from "../ui";
 
 export function CardGrid(props) {
-  const { isWide, isShort } = useLayout();
-  return <Grid minWidth={isWide && !isShort ? 200 : 136} maxColumns={4} {...props} />;
+  const { isRoomy } = useLayout();
+  return <Grid minWidth={isRoomy ? 240 : 136} maxColumns={4} {...props} />;
 }

@@ -17,10 +17,11 @@ const COLUMNS = 3;
 export function PicturePad({ header, masked, disabled, onEnter }) {
   const { t } = useTranslation("diary");
   const styles = useStyles();
-  const { isShort, isNarrow } = useLayout();
+  const { isRoomy, isShort, isNarrow } = useLayout();
   const [chosen, setChosen] = useState([]);
   const Frame = isShort ? Row : Column;
-  const size = isShort || isNarrow ? 64 : 92;
+  const phoneSize = isShort || isNarrow ? 64 : 92;
+  const size = isRoomy ? 116 : phoneSize;
 
   function add(picture) {
     const pictures = [...chosen, picture];

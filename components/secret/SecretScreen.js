@@ -40,6 +40,7 @@ export function SecretScreen({ onPass }) {
   const message = wasWrong ? "secret.wrong" : "secret.ask";
   return (
     <Page
+      wide
       leading={<BackButton onPress={openPicker} />}
       actions={
         <Button

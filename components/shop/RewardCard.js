@@ -16,14 +16,21 @@ import {
   Words,
 } from "../ui";
 
-export const RewardCard = memo(function RewardCard({ reward, toGo, isGoal, onBuy, onSaveFor }) {
+export const RewardCard = memo(function RewardCard({
+  reward,
+  toGo,
+  isGoal,
+  isLarge,
+  onBuy,
+  onSaveFor,
+}) {
   const { t } = useTranslation("shop");
   const { title, price } = reward;
   return (
     <ChunkyCard variant={isGoal ? "current" : "plain"} padding="md" gap="sm" style={styles.card}>
-      <Emoji emoji={reward.emoji} size={64} style={styles.picture} />
+      <Emoji emoji={reward.emoji} size={isLarge ? 104 : 64} style={styles.picture} />
       <View style={styles.title}>
-        <Words variant="childLabel" heading={2} center>
+        <Words variant={isLarge ? "step" : "childLabel"} heading={2} center>
           {title}
         </Words>
       </View>

@@ -10,16 +10,17 @@ import { RewardCard } from "./RewardCard";
 export function RewardGrid({ rewards, onBuy, onSaveFor }) {
   const { t } = useTranslation("shop");
   const child = useDeferredValue(useChild());
-  const { isWide } = useLayout();
+  const { isRoomy } = useLayout();
   if (rewards.length === 0) {
     return <Blank chunky pose="carrying" title={t("closed.title")} message={t("closed.message")} />;
   }
   return (
-    <Grid minWidth={isWide ? 175 : 136}>
+    <Grid minWidth={isRoomy ? 240 : 136}>
       {rewards.map((reward) => (
         <RewardCard
           key={reward.id}
           reward={reward}
+          isLarge={isRoomy}
           toGo={coinsToGo(child, reward)}
           isGoal={reward.id === child.savingForRewardId}
           onBuy={onBuy}

@@ -22,9 +22,18 @@ export function RewardShelf({ shelf }) {
   return (
     <Column gap="lg">
       {items.length === 0 && (
-        <Card padding="xs">
-          <Blank compact pose="carrying" title={t("empty.title")} message={t("empty.message")} />
-        </Card>
+        <Column>
+          <SectionHeading title={t("rewards")} />
+          <Card padding="xs">
+            <Blank
+              compact
+              level={3}
+              pose="carrying"
+              title={t("empty.title")}
+              message={t("empty.message")}
+            />
+          </Card>
+        </Column>
       )}
       <Rewards title={t("rewards")} items={onSale} onOpen={shelf.open} />
       {starters.length > 0 && (

@@ -13,7 +13,7 @@ export function Tickets({ childId }) {
   // Deferred, since a new ticket arrives behind the checkout, which should paint first.
   return useDeferredValue(
     tickets.length > 0 && (
-      <Grid minWidth={300} role="list" aria-label={t("ticket.list")}>
+      <Grid minWidth={300} maxColumns={tickets.length} role="list" aria-label={t("ticket.list")}>
         {tickets.map((ticket) => (
           <HeldTicket key={ticket.id} ticket={ticket} onPutAway={() => putAway(ticket)} />
         ))}

@@ -9,13 +9,13 @@ import { useLayout } from "../../hooks/useLayout";
 import { sayAloud } from "../../services/speech";
 import { Drawing, Wren } from "../art";
 import { Confetti, Moving } from "../celebrate";
-import { ChildFrame, Scene } from "../child";
+import { ChildFrame, Headline, Scene } from "../child";
 import { Avatar, ChunkyButton, Overlay, Words } from "../ui";
 import { Rosette } from "./Rosette";
 
 export function CeremonyStage({ child, threshold, onAccept }) {
   const { t } = useTranslation("trophies");
-  const { isLargeText } = useLayout();
+  const { isRoomy } = useLayout();
   const play = useFeedback();
   const title = t("ceremony.title");
   const praise = t("ceremony.praise", { name: child.name, threshold });
@@ -32,14 +32,12 @@ export function CeremonyStage({ child, threshold, onAccept }) {
           key={threshold}
           tinted
           header={<Avatar onTint child={child} size={56} />}
-          footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
+          footer={<ChunkyButton large emoji="🎉" label={t("ceremony.accept")} onPress={onAccept} />}
           overlay={<Confetti />}
         >
           <Scene picture={<Spotlight threshold={threshold} />}>
-            <Words variant={isLargeText ? "title" : "display"} heading={1} center>
-              {title}
-            </Words>
-            <Words variant="step" tone="accent" center>
+            <Headline>{title}</Headline>
+            <Words variant={isRoomy ? "title" : "step"} tone="accent" center>
               {praise}
             </Words>
           </Scene>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLayout } from "../../hooks/useLayout";
 import { ChunkyCard, Column, Emoji, Grid, Pill, Row, Words } from "../ui";
+import { streakSign } from "./streakSign";
 import { StreakWeek } from "./StreakWeek";
 
 export function StreakCard({ current, best, toGo, week }) {
@@ -12,7 +13,7 @@ export function StreakCard({ current, best, toGo, week }) {
     <ChunkyCard>
       <Grid minWidth={300} maxColumns={2}>
         <Row>
-          <Emoji emoji={current > 0 ? "🔥" : "🌱"} size={52} />
+          <Emoji emoji={streakSign(current)} size={52} />
           <Column gap="none" grow align="flex-start">
             <Words variant={isLargeText || isNarrow ? "step" : "title"} heading={2}>
               {current > 0 ? t("streak", { count: current }) : beginning}

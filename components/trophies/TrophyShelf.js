@@ -1,24 +1,27 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { space } from "../../design";
 import { useLayout } from "../../hooks/useLayout";
 import { formatDay } from "../../utils/format";
 import { ChunkyCard, Grid, Meter, Words } from "../ui";
 import { Rosette } from "./Rosette";
 
 export function TrophyShelf({ shelf }) {
-  const { isLandscape, isWide, isShort } = useLayout();
+  const { isLandscape } = useLayout();
   return (
     <Grid minWidth={130} maxColumns={isLandscape ? 4 : 2}>
       {shelf.map((trophy) => (
-        <Trophy key={trophy.threshold} size={isWide && !isShort ? 168 : 104} {...trophy} />
+        <Trophy key={trophy.threshold} {...trophy} />
       ))}
     </Grid>
   );
 }
 
-function Trophy({ threshold, earnedOn, isOld, toGo, isNext, size }) {
+function Trophy({ threshold, earnedOn, isOld, toGo, isNext }) {
   const { t } = useTranslation("trophies");
+  const { isRoomy, isLandscape } = useLayout();
+  const tabletSize = isLandscape ? 160 : 216;
   const caption = earnedOn
     ? formatDay(earnedOn, isOld ? "dated" : "long")
     : t("toGo", { count: toGo });
@@ -30,10 +33,14 @@ function Trophy({ threshold, earnedOn, isOld, toGo, isNext, size }) {
       variant={earnedOn ? "plain" : "dashed"}
       padding="md"
       gap="sm"
-      style={styles.trophy}
+      style={[styles.trophy, isRoomy && styles.tall]}
     >
-      <Rosette threshold={threshold} isEarned={Boolean(earnedOn)} size={size} />
-      <Words variant="strong" tone="muted" center>
+      <Rosette
+        threshold={threshold}
+        isEarned={Boolean(earnedOn)}
+        size={isRoomy ? tabletSize : 104}
+      />
+      <Words variant={isRoomy ? "childLabel" : "strong"} tone="muted" center>
         {caption}
       </Words>
       {isNext && (
@@ -45,5 +52,6 @@ function Trophy({ threshold, earnedOn, isOld, toGo, isNext, size }) {
 
 const styles = StyleSheet.create({
   trophy: { flexGrow: 1, alignItems: "center" },
+  tall: { paddingVertical: space.giant },
   way: { width: "70%" },
 });

@@ -1,3 +1,4 @@
 export { StreakCard } from "./StreakCard";
+export { streakSign } from "./streakSign";
 export { TrophyCeremony } from "./TrophyCeremony";
 export { TrophyShelf } from "./TrophyShelf";

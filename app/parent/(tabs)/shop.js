@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PuzzleShelf } from "../../../components/puzzleEditor";
 import { RewardShelf, WaitingRewards } from "../../../components/shop";
-import { Button, Column, Grid, Page } from "../../../components/ui";
+import { Button, Grid, Page } from "../../../components/ui";
 import { useRewardShelf } from "../../../hooks/shop/useRewardShelf";
 
 export default function ShopScreen() {
@@ -19,9 +19,7 @@ export default function ShopScreen() {
       <WaitingRewards count={shelf.waitingCount} onPress={shelf.openApprovals} />
       <Grid minWidth={340} maxColumns={2} gap="xxl">
         <RewardShelf shelf={shelf} />
-        <Column>
-          <PuzzleShelf />
-        </Column>
+        <PuzzleShelf />
       </Grid>
     </Page>
   );

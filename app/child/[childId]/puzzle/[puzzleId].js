@@ -27,7 +27,7 @@ export default function PuzzlePlayScreen() {
   if (puzzle.stage === "locked") {
     return (
       <ChildPage {...page} footer={<UnlockButton puzzle={puzzle} onUnlock={unlock} />}>
-        <PuzzleOffer puzzle={puzzle} />
+        <PuzzleOffer page puzzle={puzzle} />
       </ChildPage>
     );
   }
