@@ -21,7 +21,6 @@ export function arrangeSteps(count, layout) {
     minWidth: 180,
     maxColumns,
     gap: "lg",
-    justify: "center",
     style: { alignSelf: "center", width: "100%", maxWidth, marginVertical: "auto" },
   };
 }

@@ -12,7 +12,7 @@ const SIZES = {
   small: { avatar: 72, picture: 36, nameFits: 7, inset: space.md },
   medium: { avatar: 104, picture: 40, nameFits: 10, inset: space.lg },
   large: { avatar: 152, picture: 60, nameFits: 14, inset: space.lg },
-  huge: { avatar: 220, picture: 72, nameFits: 14, inset: space.xxxl },
+  huge: { avatar: 220, picture: 72, nameFits: 14, inset: space.xxxl, nameSize: "display" },
 };
 const RESTING = { dayOff: "🏖️", free: "🪁" };
 
@@ -20,7 +20,7 @@ const RESTING = { dayOff: "🏖️", free: "🪁" };
 export function ChildTile({ child, size, onPress }) {
   const { t } = useTranslation("child");
   const { mood, left, runningTimerId } = useChildGlance(child.id);
-  const { avatar, picture, nameFits, inset } = SIZES[size];
+  const { avatar, picture, nameFits, inset, nameSize = "title" } = SIZES[size];
   const status = t(`picker.${mood}`, { count: left.length });
   const spoken = t(mood === "busy" ? "picker.cardWithRoutines" : "picker.card", {
     name: child.name,
@@ -38,7 +38,7 @@ export function ChildTile({ child, size, onPress }) {
       style={[styles.tile, { paddingTop: inset, paddingBottom: inset - space.xs }]}
     >
       <Avatar onTint child={child} size={avatar} />
-      <Words variant={child.name.length > nameFits ? "childLabel" : "title"} center>
+      <Words variant={child.name.length > nameFits ? "childLabel" : nameSize} center>
         {child.name}
       </Words>
       {mood === "busy" && (

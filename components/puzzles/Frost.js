@@ -5,15 +5,16 @@ import { radius, shadows, space } from "../../design";
 import { Photo } from "../photo";
 import { Emoji } from "../ui";
 
-// A browser blurs by points on the screen, a phone by pixels of the photo.
-const BLUR = Platform.select({ web: 12, default: 80 });
+const CARD_SIZE = 240;
 
-/** Covers a PhotoTile with its own colours, blurred, and a lock. */
-export function Frost({ uri, isOpening }) {
+/** Covers a PhotoTile of `size` with its own colours, blurred, and a lock. */
+export function Frost({ uri, size = CARD_SIZE, isOpening }) {
   const styles = useStyles();
+  // A browser blurs by points on the screen, a phone by pixels of the photo.
+  const blur = Platform.select({ web: size / 20, default: 80 });
   return (
     <View style={styles.frost}>
-      <Photo uri={uri} blurRadius={BLUR} style={styles.blurred} />
+      <Photo uri={uri} blurRadius={blur} style={styles.blurred} />
       <View style={styles.lock}>
         <Emoji emoji={isOpening ? "🔓" : "🔒"} size={40} />
       </View>

@@ -23,7 +23,7 @@ export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsL
     <Frame align="center" justify="center" gap={isShort ? "xl" : "md"} style={page && styles.page}>
       <PhotoTile uri={uri} size={size} label={isLocked ? undefined : title || t("untitled")}>
         <Moving move={!isLocked && "thaw"} delay={motion.quick} style={StyleSheet.absoluteFill}>
-          <Frost uri={uri} isOpening={!isLocked} />
+          <Frost uri={uri} size={size} isOpening={!isLocked} />
         </Moving>
         {!isLocked && <Burst turn={0} size={size} />}
       </PhotoTile>

@@ -35,7 +35,7 @@ export function Checkout({ childId, reward, onClose }) {
             large
             grow
             label={t(`${step}.confirm`)}
-            {...(isBought ? { emoji: "🎉", onPress: onClose } : { icon: Check, onPress: buy })}
+            {...(isBought ? { emoji: "🙌", onPress: onClose } : { icon: Check, onPress: buy })}
           />
         </Row>
       }

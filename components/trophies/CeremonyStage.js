@@ -32,7 +32,7 @@ export function CeremonyStage({ child, threshold, onAccept }) {
           key={threshold}
           tinted
           header={<Avatar onTint child={child} size={56} />}
-          footer={<ChunkyButton large emoji="🎉" label={t("ceremony.accept")} onPress={onAccept} />}
+          footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
           overlay={<Confetti />}
         >
           <Scene picture={<Spotlight threshold={threshold} />}>

@@ -2,7 +2,7 @@ import { CHILDREN, ROUTINES } from "../../dev/demo/household.js";
 import { addDays } from "../../domain/days.js";
 import { LIMITS } from "../../domain/limits.js";
 import { button, heading } from "../browser/actions.js";
-import { checklistPath, createMorningFamily } from "../browser/checklist.js";
+import { checklistPath, createMorningFamily, step } from "../browser/checklist.js";
 
 const LONGEST = "Put the library books and the swimming things by the doormat";
 
@@ -49,6 +49,16 @@ export const stops = [
     ),
   },
   { name: "steps", path: morningPath },
+  {
+    name: "all-ticked",
+    path: morningPath,
+    family: own(tickFirst(3)),
+    async reach(page, { morning }) {
+      for (const { label } of morning.steps.slice(3)) {
+        await step(page, label).click({ position: { x: 40, y: 40 } });
+      }
+    },
+  },
   {
     name: "longest",
     path: morningPath,
