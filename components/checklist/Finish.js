@@ -14,10 +14,10 @@ import { ProudWren } from "./ProudWren";
 
 export function Finish({ checklist }) {
   const { t } = useTranslation("checklist");
-  const { isRoomy, isShort, isNarrow } = useLayout();
+  const { isRoomy, isShort, isNarrow, isLargeText } = useLayout();
   const finish = useFinish(checklist);
   const { routine } = checklist;
-  const isSnug = isShort || isNarrow;
+  const isSnug = isShort || isNarrow || isLargeText;
 
   return (
     <ChildFrame
@@ -78,7 +78,7 @@ function CoinsCard({ coins, hint, isWaiting }) {
       <Line align="center">
         <Coin size={52} />
         <Column gap="none" grow={!isLargeText} style={styles.fitting}>
-          <Words variant={isNarrow ? "childLabel" : "step"} center={isLargeText}>
+          <Words variant={isNarrow || isLargeText ? "childLabel" : "step"} center={isLargeText}>
             {coins}
           </Words>
           <Words tone="muted" center={isLargeText}>

@@ -6,13 +6,16 @@ import { useLayout } from "../../hooks/useLayout";
 import { Wren } from "../art";
 import { Moving, Sprinkles } from "../celebrate";
 
+const FRAME_HEIGHT = 290;
+const WORDS_HEIGHT = 220;
+
 /** The wren in a ring of confetti, as large as the finish has room for. */
 export function ProudWren({ pose }) {
   const styles = useStyles();
-  const { width, height, isLandscape } = useLayout();
+  const { width, height, fontScale, isLandscape } = useLayout();
   const room = isLandscape
     ? Math.min(width / 2.4, height - 190)
-    : Math.min(width - 32, height - 510);
+    : Math.min(width - 32, height - FRAME_HEIGHT - WORDS_HEIGHT * fontScale);
   const size = Math.max(200, Math.min(540, room));
   const disc = size * 0.64;
   return (
