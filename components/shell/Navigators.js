@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { use } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { InFrontContext } from "../../context/InFrontContext";
 import { useLayout } from "../../hooks/useLayout";
@@ -24,20 +25,27 @@ export function FamilyStack({ children }) {
 export function FamilyTabs({ tabs, Bar = TabBar }) {
   const { isWide } = useLayout();
 
-  function renderBar({ state, navigation }) {
+  // Not the navigator's own bar: moving that one aside on rotation resets each tab's scrolling.
+  function withBar({ state, navigation, children }) {
     const items = tabs.map((tab) => ({
       ...tab,
       selected: state.routes[state.index].name === tab.key,
       onPress: () => navigation.navigate(tab.key),
     }));
-    return <Bar tabs={items} />;
+    return (
+      <View style={isWide ? styles.besideRail : styles.fill}>
+        {children}
+        <Bar tabs={items} />
+      </View>
+    );
   }
 
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
+      screenOptions={{ headerShown: false }}
       screenLayout={tabScreen}
-      tabBar={renderBar}
+      layout={withBar}
+      tabBar={() => null}
     >
       {tabs.map(({ key }) => (
         <Tabs.Screen key={key} name={key} />
@@ -47,7 +55,16 @@ export function FamilyTabs({ tabs, Bar = TabBar }) {
 }
 
 function tabScreen({ children }) {
-  return <ScreenScope>{children}</ScreenScope>;
+  return (
+    <ScreenScope>
+      <HiddenWhenBehind>{children}</HiddenWhenBehind>
+    </ScreenScope>
+  );
+}
+
+// A browser only stacks the other tabs underneath, where it paints them and the keyboard finds them.
+function HiddenWhenBehind({ children }) {
+  return <View style={[styles.fill, !use(InFrontContext) && styles.behind]}>{children}</View>;
 }
 
 function stackScreen({ children }) {
@@ -63,3 +80,9 @@ function stackScreen({ children }) {
 function GuardOnArrival() {
   return use(InFrontContext) ? <DoubleTapGuard /> : null;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  besideRail: { flex: 1, flexDirection: "row-reverse" },
+  behind: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+});

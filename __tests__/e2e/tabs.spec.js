@@ -1,0 +1,22 @@
+import { button, heading, openTab } from "../../test/browser/actions.js";
+import { SIZES } from "../../test/browser/device.js";
+import { expect, test } from "../../test/browser/fixtures.js";
+import { resize } from "../../test/browser/tour.js";
+
+test("a tab keeps its place on rotation, and the keyboard stays out of the others", async ({
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice(family);
+  const onToday = await button(page, "Routines").elementHandle();
+  await openTab(page, "Settings");
+  await expect(heading(page, "Settings")).toBeVisible();
+  await onToday.focus();
+  expect(await onToday.evaluate((element) => element.matches(":focus"))).toBe(false);
+
+  const first = page.getByRole("main").getByRole("button").first();
+  await button(page, /^Sign out/).scrollIntoViewIfNeeded();
+  await expect(first).not.toBeInViewport();
+  for (const size of [SIZES.landscape, SIZES.phone]) await resize(page, size);
+  await expect(first).not.toBeInViewport();
+});
