@@ -1,7 +1,7 @@
-import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { DefaultTheme, ThemeProvider } from "expo-router";
 import { useMemo } from "react";
 
-import { FamilyTasks } from "../components/shell";
+import { FamilyTasks, Stack } from "../components/shell";
 import { ToastHost } from "../components/ui";
 import { useUser } from "../context/DeviceContext";
 import { useTheme } from "../context/ThemeContext";

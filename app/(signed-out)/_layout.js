@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { Stack } from "../../components/shell";
 
 export default function SignedOutLayout() {
   return <Stack screenOptions={{ headerShown: false }} />;

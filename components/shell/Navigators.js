@@ -1,11 +1,10 @@
-import { Stack } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
 import { use } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { InFrontContext } from "../../context/InFrontContext";
 import { useLayout } from "../../hooks/useLayout";
 import { DoubleTapGuard, TabBar } from "../ui";
+import { Stack, Tabs } from "./platformNavigators";
 import { ScreenScope } from "./ScreenScope";
 
 /** A stack over a group of tabs. */
@@ -55,16 +54,7 @@ export function FamilyTabs({ tabs, Bar = TabBar }) {
 }
 
 function tabScreen({ children }) {
-  return (
-    <ScreenScope>
-      <HiddenWhenBehind>{children}</HiddenWhenBehind>
-    </ScreenScope>
-  );
-}
-
-// A browser only stacks the other tabs underneath, where it paints them and the keyboard finds them.
-function HiddenWhenBehind({ children }) {
-  return <View style={[styles.fill, !use(InFrontContext) && styles.behind]}>{children}</View>;
+  return <ScreenScope>{children}</ScreenScope>;
 }
 
 function stackScreen({ children }) {
@@ -84,5 +74,4 @@ function GuardOnArrival() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   besideRail: { flex: 1, flexDirection: "row-reverse" },
-  behind: Platform.select({ web: { visibility: "hidden" }, default: {} }),
 });

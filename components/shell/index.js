@@ -5,5 +5,6 @@ export { HandOverButton } from "./HandOverButton";
 export { FamilyStack, FamilyTabs } from "./Navigators";
 export { NotFound } from "./NotFound";
 export { OfflineChip } from "./OfflineChip";
+export { Stack } from "./platformNavigators";
 export { Startup } from "./Startup";
 export { Wordmark } from "./Wordmark";

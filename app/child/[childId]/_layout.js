@@ -1,7 +1,7 @@
-import { Redirect, Stack, useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 
 import { SecretGate } from "../../../components/secret";
-import { FamilyGate, FamilyStack } from "../../../components/shell";
+import { FamilyGate, FamilyStack, Stack } from "../../../components/shell";
 import { ChildIdContext } from "../../../context/ChildContext";
 import { useFamilyState } from "../../../context/FamilyContext";
 import { ChildTheme } from "../../../context/ThemeContext";
