@@ -1,12 +1,7 @@
 import { Redirect } from "expo-router";
 
-import { useUser } from "../context/DeviceContext";
-import { useIsParentMode } from "../hooks/useParentMode";
+import { useLanding } from "../hooks/useLanding";
 
 export default function Landing() {
-  const user = useUser();
-  const isParentMode = useIsParentMode();
-  if (!user) return <Redirect href="/welcome" />;
-  if (!user.familyId) return <Redirect href="/setup" />;
-  return <Redirect href={isParentMode ? "/parent" : "/who"} />;
+  return <Redirect href={useLanding()} />;
 }

@@ -1,31 +1,34 @@
-import { useQuery } from "@tanstack/react-query";
-import { useFonts } from "expo-font";
-import { useState } from "react";
+import { loadAsync as loadFonts } from "expo-font";
+import { useCallback, useEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { fontFiles } from "../design/fonts";
 import { openDevice } from "../services/device";
 
+/** One of `device`, `error` and `isInOtherTab`, or none of them while starting. */
 export function useStartup() {
   const services = useServices();
-  const [hasFonts, fontError] = useFonts(fontFiles);
-  const [isInOtherTab, setInOtherTab] = useState(false);
+  const [outcome, setOutcome] = useState({});
 
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ["device"],
-    async queryFn() {
-      await services.holdTabLock?.(() => setInOtherTab(true));
-      return openDevice(services);
-    },
-    staleTime: Infinity,
-    structuralSharing: false,
-    retry: false,
-  });
+  const open = useCallback(() => start(services, setOutcome), [services]);
+  useEffect(() => void open(), [open]);
 
-  function reopen() {
-    refetch().then(() => setInOtherTab(false));
+  return { ...outcome, reopen: open };
+}
+
+async function start(services, onOutcome) {
+  // The system's fonts will do if ours can't be had.
+  const fonts = loadFonts(fontFiles).catch(() => {});
+  let isInOtherTab = false;
+  try {
+    await services.holdTabLock?.(() => {
+      isInOtherTab = true;
+      onOutcome({ isInOtherTab });
+    });
+    const device = await openDevice(services);
+    await fonts;
+    if (!isInOtherTab) onOutcome({ device });
+  } catch (error) {
+    onOutcome({ error });
   }
-
-  const isReady = !isFetching && (hasFonts || Boolean(fontError));
-  return { device: isReady ? data : undefined, error, isInOtherTab, reopen };
 }

@@ -8,6 +8,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <script src="/headStart.js" async></script>
     <script src="/install.js" async></script>
     <style id="expo-reset">
       html,

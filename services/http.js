@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as createClient } from "axios";
 
 const TIMEOUT_MS = 15_000;
 
@@ -13,9 +13,11 @@ export class ApiError extends Error {
 
 /** Takes an axios request and resolves to the answer's body, or throws an ApiError. */
 export function createHttp(baseURL) {
-  const client = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
+  let client;
 
   return async function send(request) {
+    // Made on first use, as the first screen needs no network.
+    client ??= createClient({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
     const response = await client.request(request).catch(() => {
       throw new ApiError();
     });

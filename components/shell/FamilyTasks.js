@@ -6,6 +6,7 @@ import { FamilyProvider, useFamilyState, useOpenFamily } from "../../context/Fam
 import { useFirstChild } from "../../hooks/account/useFirstChild";
 import { useChecklistUpkeep } from "../../hooks/checklist/useChecklistUpkeep";
 import { useKeyUpkeep } from "../../hooks/diary/useKeyUpkeep";
+import { useNotificationTaps } from "../../hooks/notifications/useNotificationTaps";
 import { useNotificationUpkeep } from "../../hooks/notifications/useNotificationUpkeep";
 import { useQuietWithoutFamily } from "../../hooks/notifications/useQuietWithoutFamily";
 import { useUnclaimedPurchase } from "../../hooks/premium/useReceipts";
@@ -22,7 +23,9 @@ export function FamilyTasks() {
   useQuietWithoutFamily();
   return (
     <FamilyProvider>
-      <Syncing />
+      <AfterFirstPaint>
+        <Syncing />
+      </AfterFirstPaint>
     </FamilyProvider>
   );
 }
@@ -33,6 +36,7 @@ function Syncing() {
     <>
       <AfterFirstPaint>
         <Upkeep />
+        <NotificationTaps />
       </AfterFirstPaint>
       <StorageWarning />
     </>
@@ -48,6 +52,12 @@ function Upkeep() {
   useKeyUpkeep();
   useNotificationUpkeep();
   useUnclaimedPurchase();
+  return null;
+}
+
+// Apart from the rest, as it renders at each change of screen.
+function NotificationTaps() {
+  useNotificationTaps();
   return null;
 }
 

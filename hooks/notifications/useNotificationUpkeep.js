@@ -1,5 +1,4 @@
 import { useAlertRegistration } from "./useAlerts";
-import { useNotificationTaps } from "./useNotificationTaps";
 import { useAskAtFirstReminder } from "./usePermission";
 import { useReminders } from "./useReminders";
 
@@ -7,5 +6,4 @@ export function useNotificationUpkeep() {
   useAskAtFirstReminder();
   useReminders();
   useAlertRegistration();
-  useNotificationTaps();
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { RecoveryBanner } from "../../../components/keys";
+import { AfterFirstPaint } from "../../../components/lists";
 import { ReminderBanner } from "../../../components/notifications";
 import { TimeZoneBanner } from "../../../components/settings";
 import { HandOverButton } from "../../../components/shell";
@@ -23,7 +24,9 @@ export default function TodayScreen() {
       actions={!railHasHandOver && <HandOverButton prominent compact={isLargeText} />}
     >
       <Shortcuts />
-      <ReminderBanner />
+      <AfterFirstPaint>
+        <ReminderBanner />
+      </AfterFirstPaint>
       <TimeZoneBanner />
       <RecoveryBanner />
       <ChildDays />
