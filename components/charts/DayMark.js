@@ -1,4 +1,5 @@
 import Lock from "lucide-react-native/icons/lock";
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
@@ -18,7 +19,7 @@ const SMALL = 20;
 const UNDER_NUMBER = { paddingBottom: space.md };
 
 /** A day's state as a shape, which tells it without colour. `share` fills the ring of a part-done day. */
-export function DayMark({ mark, share = 0.65, size, label }) {
+export const DayMark = memo(function DayMark({ mark, share = 0.65, size, label }) {
   const styles = useStyles();
   const hasRing = (mark === "some" || mark === "open") && share > 0;
   const ink = INKS[mark] ?? "text";
@@ -42,7 +43,7 @@ export function DayMark({ mark, share = 0.65, size, label }) {
       {mark === "locked" && <Icon icon={Lock} size={11} tone="muted" strokeWidth={2.6} />}
     </View>
   );
-}
+});
 
 /** A mark with its day's number inside, or above it when large text would not fit. */
 export function DatedMark({ cell: { date, mark, share }, size, isLargeText }) {

@@ -1,10 +1,11 @@
 import Volume2 from "lucide-react-native/icons/volume-2";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sayAloud } from "../../services/speech";
 import { RoundButton } from "../ui";
 
-export function SayButton({ words, ...rest }) {
+export const SayButton = memo(function SayButton({ words, ...rest }) {
   const { t } = useTranslation("child");
   return (
     <RoundButton
@@ -15,4 +16,4 @@ export function SayButton({ words, ...rest }) {
       {...rest}
     />
   );
-}
+});

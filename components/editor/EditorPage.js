@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../services/navigation";
@@ -19,7 +19,8 @@ function SaveButton({ save }) {
   const [isSaving, setSaving] = useState(false);
 
   function press() {
-    setSaving(true);
+    // Most saves have left the screen before the spinner gets its turn.
+    startTransition(() => setSaving(true));
     return save().finally(() => setSaving(false));
   }
 

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 
 import { fieldError } from "../../utils/fieldError";
 
-export function Field({ control, name, as: Control, onChange, ...rest }) {
+export const Field = memo(function Field({ control, name, as: Control, onChange, ...rest }) {
   const { field, fieldState } = useController({ control, name });
 
   function change(value) {
@@ -13,4 +14,4 @@ export function Field({ control, name, as: Control, onChange, ...rest }) {
   return (
     <Control {...field} onChange={change} error={fieldError(fieldState.error?.message)} {...rest} />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import art from "../../assets/emoji/art.json";
@@ -5,7 +6,7 @@ import { plainEmoji } from "../../constants/emojiCatalogue";
 import { svg } from "../../design/drawings";
 import { Drawing } from "../art";
 
-export function Emoji({ emoji, size = 24, label, style }) {
+export const Emoji = memo(function Emoji({ emoji, size = 24, label, style }) {
   const shapes = art[plainEmoji(emoji)];
   if (shapes)
     return <Drawing markup={svg("0 0 32 32", shapes)} size={size} label={label} style={style} />;
@@ -19,6 +20,6 @@ export function Emoji({ emoji, size = 24, label, style }) {
       {emoji}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ system: { textAlign: "center", userSelect: "none" } });

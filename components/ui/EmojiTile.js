@@ -1,10 +1,19 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reusedStyle } from "../../design";
 import { Emoji } from "./Emoji";
 import { useTone } from "./useTone";
 
-export function EmojiTile({ emoji, size = 40, tone = "neutral", round, label, style, children }) {
+export const EmojiTile = memo(function EmojiTile({
+  emoji,
+  size = 40,
+  tone = "neutral",
+  round,
+  label,
+  style,
+  children,
+}) {
   const { fill } = useTone(tone);
   return (
     <View style={[styles.tile, shapeOf(size, round), fill, style]}>
@@ -12,7 +21,7 @@ export function EmojiTile({ emoji, size = 40, tone = "neutral", round, label, st
       {children}
     </View>
   );
-}
+});
 
 const shapeOf = reusedStyle((size, round) => ({
   width: size,

@@ -1,8 +1,15 @@
+import { memo } from "react";
+
 import { useTheme } from "../../context/ThemeContext";
 
 const KEEP_SIZE = { flexShrink: 0 };
 
-export function Icon({ icon: Glyph, size = 20, tone = "text", strokeWidth = 2.2 }) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = "text",
+  strokeWidth = 2.2,
+}) {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -13,4 +20,4 @@ export function Icon({ icon: Glyph, size = 20, tone = "text", strokeWidth = 2.2 
       style={KEEP_SIZE}
     />
   );
-}
+});

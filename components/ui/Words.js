@@ -1,9 +1,18 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { themedStyles, useTheme } from "../../context/ThemeContext";
 import { reusedStyle, typography } from "../../design";
 
-export function Words({ variant = "body", tone = "text", heading, center, grow, style, ...rest }) {
+export const Words = memo(function Words({
+  variant = "body",
+  tone = "text",
+  heading,
+  center,
+  grow,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -20,7 +29,7 @@ export function Words({ variant = "body", tone = "text", heading, center, grow, 
       {...rest}
     />
   );
-}
+});
 
 const inkOf = reusedStyle((color) => ({ color }));
 
