@@ -1,11 +1,8 @@
-import { fileURLToPath } from "node:url";
-
 import { button, heading, text } from "../../test/browser/actions.js";
 import { SIZES, TEST_NOW } from "../../test/browser/device.js";
 import { expect, test as base } from "../../test/browser/fixtures.js";
+import { RELEASE_BUILD, waitUntilInstalled } from "../../test/browser/release.js";
 import { startTestServer } from "../../test/server.js";
-
-const RELEASE_BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
 
 const test = base.extend({
   /** One for each test, which may stop it. */
@@ -19,10 +16,6 @@ const test = base.extend({
   },
 });
 
-function waitUntilKept(page) {
-  return page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
-}
-
 test("the release can be installed, and opens with no network and no server", async ({
   server,
   family,
@@ -32,7 +25,7 @@ test("the release can be installed, and opens with no network and no server", as
   const morning = await family.addRoutine(ava);
   const page = await openDevice(family, "/", { viewport: SIZES.tablet });
   await expect(text(page, "Morning").first()).toBeVisible();
-  await waitUntilKept(page);
+  await waitUntilInstalled(page);
 
   const devtools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devtools.send("Page.getInstallabilityErrors");
@@ -67,7 +60,7 @@ test("an installed app rings through its service worker, and a tap opens the rou
     prepare: (context) => context.clock.install(),
   });
   await expect(text(page, "Morning").first()).toBeVisible();
-  await waitUntilKept(page);
+  await waitUntilInstalled(page);
   await page.clock.runFor(1000);
   await page.clock.fastForward("00:41:00");
 
