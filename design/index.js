@@ -2,7 +2,7 @@ export { childColors, confettiColors, palettes, tones } from "./colors";
 export { fontFiles, fonts } from "./fonts";
 export { motion } from "./motion";
 export { radius } from "./radius";
-export { reusedStyle } from "./reusedStyle";
+export { reusedStyle, squareOf } from "./reusedStyle";
 export { shadows } from "./shadows";
 export { breakpoints, sizes } from "./sizes";
 export { space } from "./space";

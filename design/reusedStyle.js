@@ -12,3 +12,5 @@ export function reusedStyle(describe) {
     return styles.get(key);
   };
 }
+
+export const squareOf = reusedStyle((size) => ({ width: size, height: size }));

@@ -1,6 +1,6 @@
 import { StyleSheet, unstable_createElement as createElement } from "react-native";
 
-import { reusedStyle } from "../../design";
+import { squareOf } from "../../design";
 import { drawingUri } from "./drawingUri";
 
 // A bare <img> shows on the first paint; Image components wait for a load event and render again.
@@ -11,8 +11,6 @@ export function Drawing({ markup, size, label = "", style }) {
     style: [styles.picture, squareOf(size), style],
   });
 }
-
-const squareOf = reusedStyle((size) => ({ width: size, height: size }));
 
 const styles = StyleSheet.create({
   picture: { flexShrink: 0, position: "relative", pointerEvents: "none", userSelect: "none" },

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { themedStyles, useTheme } from "../../context/ThemeContext";
-import { radius, space } from "../../design";
+import { radius, space, squareOf } from "../../design";
 import { dayNumberOf } from "../../domain/days";
 import { Column, Icon, Words } from "../ui";
 
@@ -29,7 +29,7 @@ export const DayMark = memo(function DayMark({ mark, share = 0.65, size, label }
         styles.mark,
         styles[mark],
         size < SMALL && styles[`${mark}Small`],
-        { width: size, height: size },
+        squareOf(size),
       ]}
     >
       {hasRing && <Ring size={size} share={share} hasTrack={mark === "some"} />}
@@ -70,8 +70,9 @@ function Ring({ size, share, hasTrack }) {
       <Circle
         {...circle}
         stroke={colors.primary}
-        strokeDasharray={`${share * length} ${length}`}
-        transform={`rotate(-90 ${middle} ${middle})`}
+        strokeDasharray={`${share * length} ${(1 - share) * length}`}
+        // A circle starts at three o'clock.
+        strokeDashoffset={length / 4}
       />
     </Svg>
   );

@@ -1,10 +1,13 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { radius, sizes, space } from "../../design";
 import { Avatar, Chip } from "../ui";
 
-export function ChildChips({ choice: { everyone, child: chosen, choose } }) {
+export const ChildChips = memo(function ChildChips({
+  choice: { everyone, child: chosen, choose },
+}) {
   const { t } = useTranslation("stats");
   return (
     <ScrollView
@@ -33,7 +36,7 @@ export function ChildChips({ choice: { everyone, child: chosen, choose } }) {
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The padding leaves room for a focus ring, which the strip would otherwise cut off.

@@ -1,21 +1,22 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SPAN_KINDS } from "../../domain/stats/spans";
 import { Segments } from "../ui";
 
-export function SpanTabs({ stats: { span, setKind } }) {
+export const SpanTabs = memo(function SpanTabs({ kind, onChange }) {
   const { t } = useTranslation("stats");
   const options = SPAN_KINDS.map((value) => ({ value, label: t(`span.${value}`) }));
   return (
     <Segments
       label={t("span.label")}
       options={options}
-      value={span.kind}
-      onChange={setKind}
+      value={kind}
+      onChange={onChange}
       style={styles.tabs}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ tabs: { minWidth: 288 } });

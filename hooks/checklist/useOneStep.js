@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { startTransition, useState } from "react";
 
 import { nextStep } from "../../domain/steps";
 import { useSteps } from "./useSteps";
@@ -18,9 +18,12 @@ export function useOneStep(checklist) {
   const after = useSteps(checklist, (stateOf) => nextStep(steps, stateOf, index + 1));
 
   function press() {
-    setPlace({ from: index, isHeld: state === "done" });
-    if (state !== "done") setCheers(cheers + 1);
     checklist.pressStep(step);
+    // Or the step would be drawn once more before its tick arrives.
+    startTransition(() => {
+      setPlace({ from: index, isHeld: state === "done" });
+      if (state !== "done") setCheers(cheers + 1);
+    });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useListed } from "../useRecords";
 
@@ -11,11 +11,12 @@ export function useChosenChild() {
   // Not kept in the address, since changing that renders every navigator again.
   const [chosenId, setChosenId] = useState(null);
 
-  function choose(childId) {
-    setChosenId(childId);
-    if (linkedId) navigation.setParams({ childId: undefined });
-  }
-
-  const child = everyone.find(({ id }) => id === (linkedId ?? chosenId)) ?? everyone[0];
-  return { everyone, child, choose };
+  return useMemo(() => {
+    function choose(childId) {
+      setChosenId(childId);
+      if (linkedId) navigation.setParams({ childId: undefined });
+    }
+    const child = everyone.find(({ id }) => id === (linkedId ?? chosenId)) ?? everyone[0];
+    return { everyone, child, choose };
+  }, [everyone, linkedId, chosenId, navigation]);
 }

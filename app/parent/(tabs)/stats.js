@@ -23,7 +23,7 @@ export default function StatsScreen() {
 
   const { child } = choice;
   const chips = child && <ChildChips choice={choice} />;
-  const tabs = stage === "underWay" && <SpanTabs stats={stats} />;
+  const tabs = stage === "underWay" && <SpanTabs kind={stats.span.kind} onChange={stats.setKind} />;
   const tools = child && <StatsTools childId={child.id} setExporting={setExporting} />;
   const toolsBelow = !header.fitsTools && tools;
   const toolbar = (

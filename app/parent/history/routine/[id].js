@@ -35,7 +35,7 @@ export default function RoutineStatsScreen() {
           message={t(routine.archivedAt ? "routines.wasDeleted" : "routines.isPaused")}
         />
       )}
-      <SpanTabs stats={stats} />
+      <SpanTabs kind={stats.span.kind} onChange={stats.setKind} />
       <RoutineReport stats={stats} />
     </Page>
   );
