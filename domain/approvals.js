@@ -12,6 +12,8 @@ export function buildApprovals({ runs, purchases, routines, children }, { now, t
   const found = { submitted: [], pending: [], forgotten: [], recent: [] };
 
   for (const run of runs.values()) {
+    // Nearly all of them.
+    if (run.status === "approved" && run.decidedAt <= since) continue;
     const routine = routines.get(run.routineId);
     const { title, icon: emoji } = routine;
     const item = { id: run.id, child: children.get(run.childId), title, emoji, run, routine };

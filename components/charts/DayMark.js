@@ -25,12 +25,7 @@ export const DayMark = memo(function DayMark({ mark, share = 0.65, size, label }
   const ink = INKS[mark] ?? "text";
   return (
     <View
-      style={[
-        styles.mark,
-        styles[mark],
-        size < SMALL && styles[`${mark}Small`],
-        squareOf(size),
-      ]}
+      style={[styles.mark, styles[mark], size < SMALL && styles[`${mark}Small`], squareOf(size)]}
     >
       {hasRing && <Ring size={size} share={share} hasTrack={mark === "some"} />}
       {label && (

@@ -20,21 +20,16 @@ export function FamilyStack({ children }) {
   );
 }
 
-/** `tabs` are TabBar's, each keyed by its route's name. */
+/** `tabs` are TabBar's, each with its route's `name`. */
 export function FamilyTabs({ tabs, Bar = TabBar }) {
   const { isWide } = useLayout();
 
   // Not the navigator's own bar: moving that one aside on rotation resets each tab's scrolling.
   function withBar({ state, navigation, children }) {
-    const items = tabs.map((tab) => ({
-      ...tab,
-      selected: state.routes[state.index].name === tab.key,
-      onPress: () => navigation.navigate(tab.key),
-    }));
     return (
       <View style={isWide ? styles.besideRail : styles.fill}>
         {children}
-        <Bar tabs={items} />
+        <Bar tabs={tabs} selected={state.routes[state.index].name} onSelect={navigation.navigate} />
       </View>
     );
   }
@@ -46,8 +41,8 @@ export function FamilyTabs({ tabs, Bar = TabBar }) {
       layout={withBar}
       tabBar={() => null}
     >
-      {tabs.map(({ key }) => (
-        <Tabs.Screen key={key} name={key} />
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,7 +10,17 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Words } from "./Words";
 
-export function Tab({ label, icon, emoji, badge, selected = false, onPress, shape, pictureOnly }) {
+export const Tab = memo(function Tab({
+  name,
+  label,
+  icon,
+  emoji,
+  badge,
+  selected,
+  onSelect,
+  shape,
+  pictureOnly,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRail = shape === "rail";
@@ -31,7 +42,7 @@ export function Tab({ label, icon, emoji, badge, selected = false, onPress, shap
       aria-selected={selected}
       label={badge > 0 ? t("tabWithBadge", { label, count: badge }) : label}
       repeatable
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[
         styles.tab,
         styles[shape],
@@ -54,7 +65,7 @@ export function Tab({ label, icon, emoji, badge, selected = false, onPress, shap
       {count}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   tab: {

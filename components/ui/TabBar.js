@@ -8,7 +8,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { Tab } from "./Tab";
 
 // `header` and `footer` show only in the rail. `footer` is a function of `{ compact }`.
-export function TabBar({ tabs, header, footer }) {
+export function TabBar({ tabs, selected, onSelect, header, footer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide, isShort, isLargeText } = useLayout();
@@ -17,9 +17,11 @@ export function TabBar({ tabs, header, footer }) {
 
   const list = (
     <View role="tablist" style={isWide ? !isShort && styles.spaced : styles.across}>
-      {tabs.map(({ key, ...tab }) => (
+      {tabs.map((tab) => (
         <Tab
-          key={key}
+          key={tab.name}
+          selected={tab.name === selected}
+          onSelect={onSelect}
           shape={isWide ? railShape : "bar"}
           pictureOnly={isLargeText && (!isWide || isShort)}
           {...tab}

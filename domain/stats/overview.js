@@ -3,19 +3,19 @@ import { tally } from "./tally.js";
 
 /** A span's figures, those of its parts, and those of the span before when they can be compared. */
 export function overviewOf(view, span) {
-  const total = measure(view, span);
+  const days = view.daysIn(span);
+  const total = measure(view, span, days);
   const earlierSpan = spanBefore(view, span);
   const before = earlierSpan && measure(view, earlierSpan);
   const isComparable = total.counted > 0 && before?.counted > 0 && !before.isCutShort;
   return {
     total,
-    parts: measureParts(view, span),
+    parts: measureParts(view, span, days),
     before: isComparable ? before : null,
   };
 }
 
-export function measureParts(view, span, kind) {
-  const days = view.daysIn(span);
+export function measureParts(view, span, days, kind) {
   let end = 0;
   return partsOf(view, span, kind).map((part) => {
     const start = end;

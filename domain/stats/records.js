@@ -1,5 +1,4 @@
 import { dayOf } from "../days.js";
-import { TROPHY_THRESHOLDS } from "../streaks.js";
 import { measureParts } from "./overview.js";
 import { byRoutine } from "./routines.js";
 import { earnedOn, tally } from "./tally.js";
@@ -11,8 +10,8 @@ export function recordsOf(view) {
   return {
     total: tally(days),
     dayCount: days.length,
-    bestWeek: bestBy("done", measureParts(view, view.shown, "week")),
-    bestMonth: bestBy("done", measureParts(view, view.shown, "month")),
+    bestWeek: bestBy("done", measureParts(view, view.shown, days, "week")),
+    bestMonth: bestBy("done", measureParts(view, view.shown, days, "month")),
     bestCoinDay: bestBy(
       "earned",
       days.map((day) => ({ from: day.date, to: day.date, earned: earnedOn(day), percent: null })),
@@ -25,14 +24,6 @@ export function countPuzzlesFinished(view, progress, timeZone) {
   return progress.filter(
     ({ completedAt }) => completedAt && !view.isLocked(dayOf(completedAt, timeZone)),
   ).length;
-}
-
-/** The next trophy to win and the complete days it still takes, or null once all are won. */
-export function nextTrophyOf(streak, trophies) {
-  const threshold = TROPHY_THRESHOLDS.find(
-    (days) => !trophies.some((trophy) => trophy.threshold === days),
-  );
-  return threshold ? { threshold, daysToGo: Math.max(1, threshold - streak.current) } : null;
 }
 
 // By amount and not by rate, or a week of 1 of 1 would beat 20 of 21. A tie goes to the one with

@@ -1,4 +1,4 @@
-import { nextTrophyOf } from "../../domain/stats/records";
+import { nextTrophyOf } from "../../domain/trophyShelf";
 import { useRecordsWhere } from "../useRecords";
 
 export function useNextTrophy(childId, streak) {

@@ -56,7 +56,7 @@ test("a toggle's whole row is the switch", () => {
 
 test("a tab says how many things wait in it", () => {
   renderThemed(
-    <TabBar tabs={[{ key: "shop", label: "Shop", emoji: "🎁", badge: 3, selected: true }]} />,
+    <TabBar tabs={[{ name: "shop", label: "Shop", emoji: "🎁", badge: 3 }]} selected="shop" />,
   );
   expect(screen.getByRole("tab", { name: "Shop, 3 waiting", selected: true })).toBeTruthy();
 });

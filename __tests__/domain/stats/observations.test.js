@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 
 import { addDays } from "../../../domain/days.js";
 import { observationsOf } from "../../../domain/stats/observations.js";
-import { nextTrophyOf } from "../../../domain/stats/records.js";
+import { nextTrophyOf } from "../../../domain/trophyShelf.js";
 import { createMemoryFamily } from "../../../test/memoryFamily.js";
 import { statsOf } from "../../../test/statsOf.js";
 

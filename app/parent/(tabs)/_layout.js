@@ -19,20 +19,21 @@ const ICONS = {
 
 export default function ParentTabs() {
   const { t } = useTranslation("shell");
-  const tabs = Object.entries(ICONS).map(([key, icon]) => ({
-    key,
+  const tabs = Object.entries(ICONS).map(([name, icon]) => ({
+    name,
     icon,
-    label: t(`parentTabs.${key}`),
+    label: t(`parentTabs.${name}`),
   }));
   return <FamilyTabs tabs={tabs} Bar={ParentBar} />;
 }
 
 // The count is read here, so that an approval renders the bar and not the navigator.
-function ParentBar({ tabs }) {
+function ParentBar({ tabs, ...bar }) {
   const badge = useWaitingCount();
   return (
     <TabBar
-      tabs={tabs.map((tab) => (tab.key === "approvals" ? { ...tab, badge } : tab))}
+      {...bar}
+      tabs={tabs.map((tab) => (tab.name === "approvals" ? { ...tab, badge } : tab))}
       header={<Wordmark />}
       footer={({ compact }) => (
         <Column align={compact ? "center" : "stretch"}>

@@ -6,10 +6,10 @@ const PICTURES = { index: "☀️", shop: "🎁", puzzles: "🧩", trophies: "�
 
 export default function ChildTabs() {
   const { t } = useTranslation("shell");
-  const tabs = Object.entries(PICTURES).map(([key, emoji]) => ({
-    key,
+  const tabs = Object.entries(PICTURES).map(([name, emoji]) => ({
+    name,
     emoji,
-    label: t(`childTabs.${key}`),
+    label: t(`childTabs.${name}`),
   }));
   return <FamilyTabs tabs={tabs} />;
 }
