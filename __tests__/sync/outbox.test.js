@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "@jest/globals";
+import express from "express";
 
 import { LIMITS } from "../../domain/limits.js";
 import { runIdOf } from "../../domain/runs.js";
@@ -44,7 +45,7 @@ test.each([
 ])("%s keeps a command queued and the parent signed in", async (_, status, type, body) => {
   const answer = (_request, response) =>
     response.writeHead(status, { "Content-Type": type }).end(body);
-  const stranger = await listen(answer, { port: 0, host: "127.0.0.1" });
+  const stranger = await listen(express().use(answer), { port: 0, host: "127.0.0.1" });
   device.network = createHttp(`http://127.0.0.1:${stranger.port}`);
   await give(7);
 
