@@ -78,6 +78,22 @@ test.each([
   },
 );
 
+test("more stalled writers than there are connections do not hold up another family's poll", async () => {
+  const neighbours = await newFamily(server);
+  const stall = await stallWritesTo(server, "ledger");
+  const gift = { childId: family.child.id, amount: 1, reason: "Gift" };
+  const gifts = Array.from({ length: 20 }, () => family.run("coins.adjust", gift));
+  await stall.untilStalled();
+
+  // Several in a row, so that the last comes after every writer has asked for its connection.
+  for (let poll = 0; poll < 20; poll += 1) {
+    expect(await neighbours.records("children")).toHaveLength(1);
+  }
+  await stall.release();
+  await Promise.all(gifts);
+  expect(await family.records("children")).toMatchObject([{ coinBalance: 20 }]);
+});
+
 test("a device whose storage is full says so, and still gets its changes to the server", async () => {
   const app = await openApp();
   disk.keyValue.limit = disk.keyValue.size();

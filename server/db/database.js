@@ -1,4 +1,7 @@
+import pLimit from "p-limit";
 import pg from "pg";
+
+const WRITERS_SHARE = 0.8;
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -70,7 +73,10 @@ export function openDatabase({ url, poolSize, log }) {
     }
   }
 
-  return { pool, query: queryOn(pool), transaction };
+  // Writers that wait for a lock or a slow disk must leave connections for everyone's polls.
+  const inTurn = pLimit(Math.ceil(poolSize * WRITERS_SHARE));
+
+  return { pool, query: queryOn(pool), transaction: (work) => inTurn(transaction, work) };
 }
 
 /** For the `catch` of a first connection: one sentence for whoever is starting the server. */
