@@ -49,7 +49,7 @@ describe.each(BOTH_STORES)("alerts, on %s", (_, options) => {
     ];
     await register(leaver, "signed out");
     await leaver.post("/auth/logout", { refreshToken: leaver.refreshToken });
-    await family.delete(`/devices/${await register(family, "opted out")}`);
+    await family.post("/devices", { id: await register(family, "opted out"), platform: "ios" });
     await register(family, "sold");
     await register(await newFamily(server), "sold");
     await register(removed, "removed");

@@ -21,10 +21,5 @@ export function deviceRoutes({ store: { devices }, signedIn }) {
     res.status(204).end();
   });
 
-  router.delete("/devices/:id", signedIn, async (req, res) => {
-    await devices.remove(req.parent.uid, parseInput(deviceId, req.params.id));
-    res.status(204).end();
-  });
-
   return router;
 }
