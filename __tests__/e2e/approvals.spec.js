@@ -51,6 +51,31 @@ test("Approvals lists what waits, oldest first, and a decision can be undone for
   await expect(undo).toHaveCount(0);
 });
 
+test("Undo after Approve all takes back those approvals, and no earlier one", async ({
+  family,
+  openDevice,
+}) => {
+  const children = [await family.addChild(), await family.addChild({ name: "Leo" })];
+  const morning = await family.addRoutine(children);
+  const piano = await family.addRoutine(children[0], { title: "Piano", coinValue: 2 });
+  await family.complete(piano, children[0]);
+  for (const child of children) await family.finish(morning, child);
+  const balances = () =>
+    Promise.all(children.map(async ({ id }) => (await family.get("children", id)).coinBalance));
+
+  const page = await openDevice(family, "/parent/approvals");
+  await button(page, "Approve all").click();
+  await expect(page.getByTestId("toast")).toContainText("2 routines approved.");
+  await expect.poll(balances).toEqual([7, 5]);
+
+  await button(page.getByTestId("toast"), "Undo").click();
+  await expect(button(page, /^Approve Morning for/)).toHaveCount(2);
+  await expect.poll(balances).toEqual([2, 0]);
+
+  await button(page, "Approve all").click();
+  await expect.poll(balances).toEqual([7, 5]);
+});
+
 test("a row of Today shows its steps, and is skipped, marked done, undone and approved", async ({
   family,
   openDevice,

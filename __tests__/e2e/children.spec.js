@@ -109,3 +109,36 @@ test("days off cover everyone or one child, mend a streak, and can be removed", 
   await button(page, /Stats$/).click();
   await expect(page.getByRole("radio", { name: "Leo" })).toBeChecked();
 });
+
+test("a day off from one routine leaves the others due, and removing it can be undone", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  await family.addRoutine([ava, await family.addChild({ name: "Leo" })]);
+  const piano = await family.addRoutine(ava, { title: "Piano", startTime: "17:00" });
+  const dayOff = { childId: ava.id, routineId: piano.id, from: "2027-01-07", to: "2027-01-13" };
+  const daysOff = () => family.list("daysOff");
+
+  const page = await openDevice(family);
+  const listed = text(page, "Ava · 7 days · only Piano");
+  await button(page, "Day off").click();
+  await checkbox(page, "Leo").click();
+  for (const name of ["Next 7 days", "Just one", "Piano"]) {
+    await page.getByRole("radio", { name }).click();
+  }
+  await button(page, "Add 7 days off").click();
+  await expect(listed).toBeVisible();
+  await expect.poll(daysOff).toMatchObject([dayOff]);
+
+  await button(page, /^Remove .* for Ava$/).click();
+  await expect(listed).toBeHidden();
+  await expect.poll(daysOff).toEqual([]);
+  await button(page.getByTestId("toast"), "Undo").click();
+  await expect(listed).toBeVisible();
+  await expect.poll(daysOff).toMatchObject([dayOff]);
+
+  await button(page, "Back").click();
+  await expect(button(dayOf(page), /^Piano.*Skipped$/)).toBeVisible();
+  await expect(button(page, /^Morning.*To do$/)).toHaveCount(2);
+});

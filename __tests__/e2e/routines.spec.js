@@ -16,15 +16,20 @@ async function openEditor(page) {
   await expect(field(page, "Step 1")).toBeVisible();
 }
 
+async function liftStep(handle, pointer) {
+  const atRest = await handle.boundingBox();
+  await pointer.down(middleOf(atRest));
+  await expect
+    .poll(async () => (await handle.boundingBox()).height, "the step lifts")
+    .toBeGreaterThan(atRest.height + 1);
+}
+
 async function dragStep(page, pointer, from, to) {
   const handles = page.getByTestId("step-handle");
   await button(page, "Add a step").scrollIntoViewIfNeeded();
   await handles.nth(from).hover();
   const target = await handles.nth(to).boundingBox();
-  await pointer.down(middleOf(await handles.nth(from).boundingBox()));
-  await expect
-    .poll(async () => (await handles.nth(from).boundingBox()).height, "the step lifts")
-    .toBeGreaterThan(target.height + 1);
+  await liftStep(handles.nth(from), pointer);
   await pointer.moveTo(middleOf(target));
   await expect
     .poll(async () => (await handles.nth(to).boundingBox()).y, "the others make room")
@@ -133,6 +138,34 @@ test("steps move by drag and without, and another parent's edit holds", async ({
         { ...steps[0], order: 1 },
       ],
     });
+});
+
+test("a step held at the screen's edge scrolls a long list, and drops at its far end", async ({
+  family,
+  openDevice,
+}) => {
+  const [first, ...rest] = Array.from({ length: 24 }, (_, index) => `Job ${index + 1}`);
+  const steps = [first, ...rest].map((label) => [label, "⭐"]);
+  const { id } = await family.addRoutine(await family.addChild(), { steps });
+  const page = await openDevice(family, `/parent/routines/${id}`, { hasTouch: true });
+  const [finger] = await fingersOf(page);
+  const handle = page.getByTestId("step-handle").first();
+  const belowTheList = button(page, "Add a step");
+  await handle.hover();
+  await expect(belowTheList).not.toBeInViewport();
+
+  const { x } = middleOf(await handle.boundingBox());
+  await liftStep(handle, finger);
+  await finger.moveTo({ x, y: page.viewportSize().height - 10 });
+  await expect(belowTheList).toBeInViewport();
+  await finger.up();
+
+  await expect.poll(() => stepLabels(page)).toEqual([...rest, first]);
+  await expect(field(page, "Step 24")).toBeInViewport();
+  await button(page, "Save").click();
+  await expect
+    .poll(async () => (await family.get("routines", id)).steps.map(({ label }) => label))
+    .toEqual([...rest, first]);
 });
 
 test("leaving an editor asks first, but only when something would be lost", async ({
