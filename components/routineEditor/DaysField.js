@@ -45,12 +45,12 @@ export function DaysField({ value, onChange, label, error }) {
 
 // Where seven targets do not fit across, four and three look better than six and one.
 function Week(props) {
-  const { width, isLargeText } = useLayout();
+  const { width, isWide, isLargeText } = useLayout();
   const fitsAcross = !isLargeText && width - 2 * space.lg >= 7 * sizes.target;
   return fitsAcross ? (
     <Row wrap gap="none" justify="space-between" style={styles.week} {...props} />
   ) : (
-    <Grid minWidth={space.xxxl} maxColumns={4} gap="xs" {...props} />
+    <Grid minWidth={space.huge} maxColumns={isWide ? 7 : 4} gap="xs" {...props} />
   );
 }
 

@@ -23,6 +23,9 @@ import { SpanArrows } from "./SpanArrows";
 
 export const RATE_TONES = { up: "chart", chosen: "primary" };
 
+// "100%" in the hero's type.
+const WIDEST_HERO = 150;
+
 // A dip is said plainly, and never in red.
 const TRENDS = {
   1: { name: "up", icon: TrendingUp, tone: "primary" },
@@ -32,9 +35,10 @@ const TRENDS = {
 
 export function RatePanel({ stats: { view, span, overview, moveTo } }) {
   const { t } = useTranslation("stats");
-  const { isRoomy, fontScale } = useLayout();
+  const { width, isRoomy, fontScale } = useLayout();
   const { total, parts, before } = overview;
   const title = nameSpan(span, view.today);
+  const heroFits = width - 4 * space.lg >= WIDEST_HERO * fontScale;
 
   const columns = parts.map((part) => ({
     label: labelPart(part, span),
@@ -53,10 +57,13 @@ export function RatePanel({ stats: { view, span, overview, moveTo } }) {
       action={span.kind !== "all" && <SpanArrows {...{ view, span, moveTo }} />}
     >
       <Row wrap gap="none">
-        <Words variant="hero" style={styles.hero}>
+        <Words variant={heroFits ? "hero" : "display"} style={styles.hero}>
           {formatRate(total.percent)}
         </Words>
-        <Column gap="none" style={[styles.beside, { flexBasis: 140 * fontScale }]}>
+        <Column
+          gap="none"
+          style={[styles.beside, styles.shrinking, { flexBasis: 140 * fontScale }]}
+        >
           <Words variant="strong">
             {total.counted > 0
               ? t("rate.of", { done: total.done, count: total.counted })
@@ -103,4 +110,8 @@ function Trend({ total, before, monthStyle }) {
   );
 }
 
-const styles = StyleSheet.create({ hero: { marginEnd: space.md }, beside: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  hero: { marginEnd: space.md },
+  beside: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
+});

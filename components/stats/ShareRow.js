@@ -11,16 +11,18 @@ export function ShareRow({ emoji, title, detail, figure, share, tone, ...rest })
     <Frame accessible style={styles.row} {...rest}>
       <Emoji emoji={emoji} size={30} />
       <Column grow gap="xs">
-        <Row gap="sm" align="baseline">
-          <Row grow wrap gap="none" align="baseline">
-            <Words variant="strong" style={styles.title}>
-              {title}
-            </Words>
-            <Words variant="note" tone="muted">
+        <Row wrap gap="none" align="baseline">
+          <Words variant="strong" style={styles.spaced}>
+            {title}
+          </Words>
+          <Row wrap gap="none" align="baseline" style={styles.numbers}>
+            <Words variant="note" tone="muted" style={styles.spaced}>
               {detail}
             </Words>
+            <Words variant="strong" style={styles.figure}>
+              {figure}
+            </Words>
           </Row>
-          <Words variant="strong">{figure}</Words>
         </Row>
         <Meter value={share} tone={tone} />
       </Column>
@@ -37,5 +39,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     borderRadius: radius.sm,
   },
-  title: { marginEnd: space.sm },
+  spaced: { marginEnd: space.sm },
+  numbers: { flexGrow: 1 },
+  figure: { marginStart: "auto" },
 });
