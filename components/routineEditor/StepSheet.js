@@ -41,6 +41,7 @@ export function StepSheet({ steps, index, actions }) {
       />
       <Row wrap gap="sm">
         <Button
+          grow
           variant="dangerSoft"
           icon={Trash}
           label={t("steps.remove")}

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
-import { radius, space } from "../../design";
+import { radius, space, squareOf } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { formatNumber } from "../../utils/format";
 import { Wren } from "../art";
 import { Column, Icon, ListGroup, ListRow, RoundButton, Row, Words } from "../ui";
@@ -12,10 +13,11 @@ import { Column, Icon, ListGroup, ListRow, RoundButton, Row, Words } from "../ui
 export function QuickStart({ steps, next, dismiss }) {
   const { t } = useTranslation("today");
   const styles = useStyles();
+  const { isNarrow, isLargeText } = useLayout();
   return (
     <Column gap="sm" style={styles.guide}>
       <Row gap="sm" style={styles.header}>
-        <Wren pose="waving" size={48} />
+        {!(isNarrow && isLargeText) && <Wren pose="waving" size={48} />}
         <Words variant="step" heading={2} grow>
           {t("quickStart.title")}
         </Words>
@@ -39,8 +41,9 @@ export function QuickStart({ steps, next, dismiss }) {
 
 function Marker({ number, isDone, isNext }) {
   const styles = useStyles();
+  const size = Math.max(space.xxxl, space.xxl * useLayout().fontScale);
   return (
-    <View aria-hidden style={[styles.marker, isNext && styles.next]}>
+    <View aria-hidden style={[styles.marker, squareOf(size), isNext && styles.next]}>
       {isDone ? (
         <Icon icon={Check} size={18} tone="primary" strokeWidth={3} />
       ) : (
@@ -59,8 +62,6 @@ const useStyles = themedStyles((colors) => ({
   marker: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: space.xxxl,
-    minHeight: space.xxxl,
     borderRadius: radius.pill,
     backgroundColor: colors.primarySoft,
   },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { radius, sizes, space } from "../../design";
+import { useLayout } from "../../hooks/useLayout";
 import { Emoji } from "./Emoji";
 import { Icon } from "./Icon";
 import { RoundButton } from "./RoundButton";
@@ -24,6 +25,10 @@ export function Banner({
 }) {
   const { t } = useTranslation();
   const { fill, ink } = useTone(tone);
+  const { isLargeText, isWide } = useLayout();
+  // Large text on a phone needs the banner's whole width.
+  const isCramped = isLargeText && !isWide;
+  const closesInCorner = Boolean(isCramped && title && onDismiss);
   return (
     <Row
       role={tone === "danger" ? "alert" : undefined}
@@ -31,10 +36,10 @@ export function Banner({
       {...rest}
     >
       {emoji && <Emoji emoji={emoji} size={32} />}
-      {icon && <Icon icon={icon} size={22} tone={ink} />}
+      {icon && !isCramped && <Icon icon={icon} size={22} tone={ink} />}
       <Column grow gap="none">
         {title ? (
-          <Words variant="strong" tone={ink}>
+          <Words variant="strong" tone={ink} style={closesInCorner && styles.besideCorner}>
             {title}
           </Words>
         ) : null}
@@ -53,7 +58,7 @@ export function Banner({
           tone={tone}
           label={t("close")}
           onPress={onDismiss}
-          style={styles.dismiss}
+          style={closesInCorner ? styles.corner : styles.dismiss}
         />
       )}
     </Row>
@@ -65,4 +70,6 @@ const styles = StyleSheet.create({
   action: { justifyContent: "center", minHeight: sizes.target, marginBottom: -space.sm },
   link: { textDecorationLine: "underline" },
   dismiss: { margin: -space.sm },
+  corner: { position: "absolute", top: space.xs, end: space.xs },
+  besideCorner: { marginEnd: space.xxxl },
 });

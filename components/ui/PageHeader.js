@@ -26,7 +26,7 @@ export function PageHeader({
   const status = useContext(PageStatus);
   const leave = onBack ?? onClose;
   return (
-    <Row wrap gap="sm" justify="space-between" style={[styles.header, style]}>
+    <Row wrap gap="sm" style={[styles.header, style]}>
       <Row gap="sm" style={styles.start}>
         {leave && (
           <RoundButton
@@ -51,7 +51,7 @@ export function PageHeader({
         </View>
         {afterTitle ? <View style={styles.afterTitle}>{afterTitle}</View> : null}
       </Row>
-      <Row wrap gap="sm">
+      <Row wrap gap="sm" style={styles.end}>
         {status}
         {actions}
       </Row>
@@ -62,6 +62,7 @@ export function PageHeader({
 const styles = StyleSheet.create({
   header: { paddingTop: space.md, paddingBottom: space.sm },
   start: { maxWidth: "100%", minHeight: sizes.target },
+  end: { marginStart: "auto" },
   leave: { marginStart: -10, marginEnd: -space.xs },
   afterTitle: { flexShrink: 1, marginStart: space.xs },
   titles: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { use } from "react";
+import { use, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,7 +27,8 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isRoomy } = useLayout();
+  const { isRoomy, isLargeText } = useLayout();
+  const [overflows, measuring] = useOverflow();
   const prefersCalm = usePrefersCalm();
   // Not a Pressable, which would take the keyboard's focus when the sheet opens.
   const closeOnTap = Platform.select({
@@ -48,7 +49,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
           style={[
             styles.sheet,
             isRoomy ? styles.floating : { paddingBottom: insets.bottom },
-            !scroll && styles.tall,
+            scroll ? isLargeText && styles.broad : styles.tall,
             !prefersCalm && styles.rising,
           ]}
         >
@@ -65,7 +66,8 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.body}
+              contentContainerStyle={[styles.body, footer && styles.aboveFooter]}
+              {...(footer && measuring)}
             >
               {children}
             </ScrollView>
@@ -75,7 +77,7 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
             </Column>
           )}
           {footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={[styles.footer, overflows && styles.ruled]}>
               {footer}
             </Column>
           )}
@@ -84,6 +86,21 @@ function OpenSheet({ title, label = title, onClose, footer, scroll = true, child
       <ToastHost inSheet />
     </Overlay>
   );
+}
+
+/** Whether a ScrollView holds more than it shows, and the props that find out. */
+function useOverflow() {
+  const heights = useRef({});
+  const [overflows, setOverflows] = useState(false);
+
+  function note(measured) {
+    const { content, frame } = Object.assign(heights.current, measured);
+    setOverflows(content > frame + 1);
+  }
+
+  const onLayout = ({ nativeEvent }) => note({ frame: nativeEvent.layout.height });
+  const onContentSizeChange = (width, content) => note({ content });
+  return [overflows, { onLayout, onContentSizeChange }];
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -102,6 +119,7 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
   },
   floating: { borderRadius: radius.child, marginBottom: space.lg },
+  broad: { maxWidth: sizes.form },
   tall: { height: 640 },
   rising: Platform.select({
     web: {
@@ -119,5 +137,12 @@ const useStyles = themedStyles((colors) => ({
   },
   body: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
   fixedBody: { paddingHorizontal: space.xl, paddingTop: space.xs },
-  footer: { padding: space.xl, paddingTop: space.xs },
+  aboveFooter: { paddingBottom: space.md },
+  footer: {
+    padding: space.xl,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.card,
+  },
+  ruled: { borderTopColor: colors.hairline },
 }));

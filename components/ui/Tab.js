@@ -29,7 +29,7 @@ export const Tab = memo(function Tab({
   const marksIconOnly = shape === "bar" && !emoji;
 
   const count = badge > 0 && (
-    <View style={[styles.badge, !isRail && styles.perched]}>
+    <View style={[styles.badge, !isRail && styles.perched, pictureOnly && styles.lower]}>
       <Words variant="caption" tone="onDanger" center allowFontScaling={false} style={styles.count}>
         {formatNumber(badge)}
       </Words>
@@ -90,4 +90,5 @@ const useStyles = themedStyles((colors) => ({
   // Part of the icon, which does not grow with the text either.
   count: { fontSize: 12, lineHeight: 16 },
   perched: { position: "absolute", top: -2, start: "58%" },
+  lower: { top: space.xs },
 }));
