@@ -15,7 +15,7 @@ export function TemplateGallery({ onChoose }) {
   const { t } = useTranslation("routines");
   return (
     <Page wide title={t("templates.title")} onClose={goBack}>
-      <Grid minWidth={300} maxColumns={2}>
+      <Grid minWidth={300} maxColumns={2} style={styles.lead}>
         <Words tone="muted">{t("templates.message")}</Words>
         <Button
           variant="soft"
@@ -59,4 +59,7 @@ function ReadyMadeRoutine({ name, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  lead: { alignItems: "center" },
+  card: { flexGrow: 1, paddingTop: space.xs },
+});
