@@ -1,5 +1,6 @@
 import { field } from "../../test/browser/account.js";
 import { button, heading, text } from "../../test/browser/actions.js";
+import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 import { checkbox, dayOf, sheet } from "../../test/browser/parent.js";
 
@@ -141,4 +142,24 @@ test("a day off from one routine leaves the others due, and removing it can be u
   await button(page, "Back").click();
   await expect(button(dayOf(page), /^Piano.*Skipped$/)).toBeVisible();
   await expect(button(page, /^Morning.*To do$/)).toHaveCount(2);
+});
+
+test("on a tablet, a child's page shows their latest days and leads to the rest", async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild();
+  const leo = await family.addChild({ name: "Leo" });
+  await family.finish(await family.addRoutine(leo), leo);
+  await family.giveCoins(leo, 3, "Fed the cat");
+  const page = await openDevice(family, `/parent/children/${leo.id}`, { viewport: SIZES.tablet });
+  await expect(text(page, "Fed the cat")).toBeVisible();
+
+  await button(page, /^Thursday, January 7/).click();
+  await button(sheet(page), /^Approve/).click();
+  await button(sheet(page), "Close").click();
+  await expect(balance(page, 8)).toBeVisible();
+
+  await button(page, "All history").click();
+  await expect(page.getByRole("radio", { name: "Leo" })).toBeChecked();
 });

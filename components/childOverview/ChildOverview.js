@@ -4,18 +4,21 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
 import { useChildOverview } from "../../hooks/children/useChildOverview";
+import { useLayout } from "../../hooks/useLayout";
 import { goBack } from "../../services/navigation";
 import { DeleteChildButton } from "../children";
 import { BreakList } from "../daysOff";
-import { ShowMore } from "../lists";
+import { AfterFirstPaint, ShowMore } from "../lists";
 import { ReadOnlyNotice } from "../premium";
 import { RoutineRow } from "../routines";
 import { Button, Column, Grid, ListGroup, ListRow, Page, Pill, SectionHeading, Words } from "../ui";
 import { CoinsSheet } from "./CoinsSheet";
+import { Lately } from "./Lately";
 import { Purse } from "./Purse";
 
 export function ChildOverview({ child }) {
   const { t } = useTranslation("today");
+  const { isRoomy } = useLayout();
   const page = useChildOverview(child.id);
   const { streak, routines, breaks, isReadOnly, adjusting, setAdjusting } = page;
 
@@ -51,9 +54,12 @@ export function ChildOverview({ child }) {
           <AddableList name="daysOff" isEmpty={breaks.length === 0} onAdd={page.addDayOff}>
             <BreakList breaks={breaks} step={3} />
           </AddableList>
-          <DeleteChildButton child={child} />
         </Column>
       </Grid>
+      <AfterFirstPaint>
+        {isRoomy && <Lately childId={child.id} />}
+        <DeleteChildButton child={child} />
+      </AfterFirstPaint>
       {adjusting && <CoinsSheet child={child} way={adjusting} onClose={() => setAdjusting(null)} />}
     </Page>
   );

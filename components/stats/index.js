@@ -1,5 +1,6 @@
 export { ChildReport } from "./ChildReport";
 export { ExportSheet } from "./ExportSheet";
+export { openHistory } from "./links";
 export { RoutineReport } from "./RoutineReport";
 export { SpanTabs } from "./SpanTabs";
 export { Starting } from "./Starting";
