@@ -20,3 +20,30 @@ test("a tab keeps its place on rotation, and the keyboard stays out of the other
   for (const size of [SIZES.landscape, SIZES.phone]) await resize(page, size);
   await expect(first).not.toBeInViewport();
 });
+
+test("the browser's Back finds a list where it was left, and still works after a reload", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  for (let hour = 1; hour <= 9; hour += 1) {
+    await family.addRoutine(ava, { title: `Job ${hour}`, startTime: `1${hour}:00` });
+  }
+  const page = await openDevice(family);
+  const last = button(page, /^Job 9/);
+  await button(page, "Routines").click();
+  await expect(heading(page, "Routines")).toBeVisible();
+  await expect(last).not.toBeInViewport();
+  await last.click();
+  await expect(heading(page, "Edit routine")).toBeVisible();
+
+  await page.goBack();
+  await expect(last).toBeInViewport();
+  await page.goForward();
+  await expect(heading(page, "Edit routine")).toBeVisible();
+
+  await page.reload();
+  await expect(heading(page, "Edit routine")).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, "Routines")).toBeVisible();
+});
