@@ -2,6 +2,7 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { FieldFrame } from "../fields";
 import { Button, Row, Sheet } from "../ui";
@@ -47,8 +48,11 @@ export function StepSheet({ steps, index, actions }) {
           label={t("steps.remove")}
           onPress={() => actions.remove(id)}
         />
-        <Button grow label={t("done")} onPress={actions.close} />
+        <Button label={t("done")} onPress={actions.close} style={styles.done} />
       </Row>
     </Sheet>
   );
 }
+
+// Done takes the spare width when the two share a line.
+const styles = StyleSheet.create({ done: { flexGrow: 100 } });
