@@ -32,6 +32,17 @@ export function createCycle({ api, replica, clock, remembered }) {
     await remembered.save({ refused: [...fresh.reverse(), ...refused].slice(0, REFUSALS_KEPT) });
   }
 
+  // To the minute, so that most polls neither write nor render.
+  async function keepSyncTime() {
+    const { minute } = replica.store.getState();
+    if (minute === remembered.getState().lastSyncedAt) return;
+    await remembered.save({ lastSyncedAt: minute });
+  }
+
+  function setOffline(isOffline) {
+    if (isOffline !== replica.store.getState().isOffline) replica.store.setState({ isOffline });
+  }
+
   async function run() {
     do {
       for (let waiting = unanswered(); waiting.length > 0; waiting = unanswered()) {
@@ -43,14 +54,15 @@ export function createCycle({ api, replica, clock, remembered }) {
       answers.clear();
     } while (unanswered().length > 0);
     await replica.keepTime();
+    await keepSyncTime();
   }
 
   return async function sync() {
     try {
       await alone(run);
-      replica.store.setState({ isOffline: false, lastSyncedAt: clock.now() });
+      setOffline(false);
     } catch (error) {
-      replica.store.setState({ isOffline: true });
+      setOffline(true);
       throw error;
     }
   };

@@ -12,10 +12,16 @@ import { openReplica } from "./replica.js";
  */
 export async function openFamily({ user, api, keyValue, documents, newId, deviceNow = Date.now }) {
   const scope = `${scopeOfParent(user.uid)}.${user.familyId}`;
-  const remembered = await openSavedState(scoped(keyValue, `${scope}.remembered`), {
+  const saved = await openSavedState(scoped(keyValue, `${scope}.remembered`), {
     clockOffset: 0,
+    lastSyncedAt: null,
     refused: [],
   });
+  // An answer that arrives after a sign-out must leave nothing behind.
+  const remembered = {
+    ...saved,
+    save: async (changes) => !replica.isClosed() && saved.save(changes),
+  };
   const clock = createClock(deviceNow, remembered);
   const replica = await openReplica({
     user,

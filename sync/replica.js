@@ -30,7 +30,6 @@ export async function openReplica({ user, cache, outbox, clock, newId }) {
     unsent: [],
     isStorageFailing: false,
     isOffline: false,
-    lastSyncedAt: null,
   }));
 
   function context() {
@@ -128,5 +127,14 @@ export async function openReplica({ user, cache, outbox, clock, newId }) {
   }
 
   await replay();
-  return { store, dispatch, warmUp, takeIn, keepTime, close, cursor: () => cursor };
+  return {
+    store,
+    dispatch,
+    warmUp,
+    takeIn,
+    keepTime,
+    close,
+    cursor: () => cursor,
+    isClosed: () => isClosed,
+  };
 }

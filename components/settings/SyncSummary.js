@@ -2,8 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 
-import { useFamilyState, useOpenFamily } from "../../context/FamilyContext";
+import { useOpenFamily } from "../../context/FamilyContext";
 import { useMoments } from "../../hooks/useMoments";
+import { useRemembered } from "../../hooks/useRemembered";
 import { showToast } from "../../services/toast";
 import { formatNumber } from "../../utils/format";
 import { Blank, Button, Card, ListGroup, ListRow } from "../ui";
@@ -13,7 +14,7 @@ const POSES = { synced: "cheering", sending: "carrying", offline: "sleeping" };
 export function SyncSummary({ standing, unsentCount }) {
   const { t } = useTranslation("settings", { keyPrefix: "sync" });
   const { moment } = useMoments();
-  const lastSyncedAt = useFamilyState((state) => state.lastSyncedAt);
+  const [lastSyncedAt] = useRemembered("lastSyncedAt");
   const syncing = useMutation({
     mutationFn: useOpenFamily().sync,
     onSuccess: () => showToast({ message: t("done") }),
