@@ -24,10 +24,13 @@ export function App({ services }) {
 
 function Routes() {
   const landing = useLanding();
-  const [root] = useState(() => {
-    // Starting where "/" leads spares the navigators a second pass.
-    const isAtFrontDoor = Platform.OS === "web" && window.location.pathname === "/";
-    return <ExpoRoot context={routes} location={isAtFrontDoor ? landing : undefined} />;
-  });
+  const [root] = useState(() => <ExpoRoot context={routes} location={firstAddress(landing)} />);
   return root;
+}
+
+// Left to itself, the router starts again at the address the page was loaded with when a tab takes
+// the family back. Starting where "/" leads spares the navigators a second pass.
+function firstAddress(landing) {
+  if (Platform.OS !== "web") return undefined;
+  return window.location.pathname === "/" ? landing : new URL(window.location.href);
 }

@@ -67,6 +67,25 @@ test("with no password, only the account's own Google identity resets the PIN", 
   await expect(parentTabs(page)).toBeVisible();
 });
 
+test("going Forward to the picker locks what the PIN had opened", async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild();
+  const page = await openDevice(family, "/parent/settings/sync", LOCKED);
+  await button(page, "Close").click();
+  await heading(page, "Who's here?").waitFor();
+  await page.goBack();
+  await enterPin(page);
+  await expect(heading(page, "Sync")).toBeVisible();
+
+  await page.goForward();
+  await heading(page, "Who's here?").waitFor();
+  await page.goBack();
+  await expect(heading(page, "Grown-ups only")).toBeVisible();
+  await expect(button(page, "Sync now")).toBeHidden();
+});
+
 test("five idle minutes lock, with no edit lost, except on a parent's own device", async ({
   family,
   openDevice,
