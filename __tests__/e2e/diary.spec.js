@@ -10,6 +10,7 @@ import {
   text,
 } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
+import { breakStorage, mendStorage } from "../../test/browser/storage.js";
 
 const diaryPage = (page) => page.getByRole("textbox", { name: "My page" });
 
@@ -58,6 +59,25 @@ test("acceptance check 11: a diary entry is stored, sent and kept only as cipher
 
   await page.goto(`/child/${leo.id}/diary`);
   await expect(text(page, "Your pages will go here")).toBeVisible();
+});
+
+test("a draft that the device has no room for says so, and can still be saved", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  const prepare = breakStorage("setItem", ".drafts.");
+  const page = await openDevice(family, `/child/${ava.id}/diary`, { prepare });
+  await button(page, "Write about it").click();
+  await diaryPage(page).fill("We saw a heron");
+  await expect(page.getByRole("alert")).toContainText("This device is full, so save");
+  await button(page, "Save").click();
+  await expect.poll(() => family.list("entries")).toHaveLength(1);
+
+  await mendStorage(page);
+  await button(page, /We saw a heron/).click();
+  await diaryPage(page).fill("We saw two herons");
+  await expect(text(page, "Kept as a draft until you save.")).toBeVisible();
 });
 
 test("notes are edited and deleted, stay out of a child's view, and outlast one that is damaged", async ({

@@ -3,11 +3,13 @@ import { createDemoFamily } from "../../dev/demo/index.js";
 import { DEMO_LOGIN } from "../../dev/demo/login.js";
 import { newParent } from "../../test/apiClient.js";
 import { newEmail, PASSWORD, setUpFamily, signIn, storedText } from "../../test/browser/account.js";
-import { button, heading, openTab, text } from "../../test/browser/actions.js";
+import { button, cutApi, heading, openTab, restoreApi, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
+import { breakStorage, mendStorage } from "../../test/browser/storage.js";
 
 const LOCKED = "Locked – open on another device";
 const BAD_CODE = "That code is wrong, used or expired.";
+const NO_STORAGE = "This device's secure storage isn't answering.";
 const NOTE = "Зубы done by 7 👩‍👧🎉";
 
 const shownCode = (page) => page.getByTestId("key-code").textContent();
@@ -113,6 +115,68 @@ test("the key made at Family Setup leaves at sign-out and comes back at sign-in"
   await signIn(page, email);
   await button(page, "Notes").click();
   await expect(text(page, NOTE)).toBeVisible();
+});
+
+test("a key started offline seals nothing until the server has taken it", async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild();
+  const page = await openDevice(family);
+  await button(page, "Notes").waitFor();
+  await cutApi(page);
+  await button(page, "Notes").click();
+  await expect(text(page, "A new key needs a connection, just once.")).toBeVisible();
+  await expect(button(page, "New note")).toHaveCount(0);
+
+  await restoreApi(page);
+  await writeNote(page, NOTE);
+});
+
+test("a first key that cannot be stored is not started until a retry stores it", async ({
+  family,
+  openDevice,
+}) => {
+  const prepare = breakStorage("setItem", "proposedKey");
+  const page = await openDevice(family, "/parent/notes", { prepare });
+  await expect(text(page, NO_STORAGE)).toBeVisible();
+  expect(await family.get("families", family.familyId)).toMatchObject({ keyCheck: null });
+
+  await mendStorage(page);
+  await button(page, "Try again").click();
+  await writeNote(page, NOTE);
+});
+
+test("a new key that cannot be stored leaves the old one in force", async ({
+  family,
+  openDevice,
+}) => {
+  await giveDemoKey(family);
+  const { keyCheck } = await family.get("families", family.familyId);
+  const prepare = breakStorage("setItem", "proposedKey");
+  const page = await openDevice(family, "/parent/keys", { prepare });
+  await button(page, "Start a new key").click();
+  await button(page, "Yes, start a new key").click();
+  await expect(page.getByRole("dialog")).toContainText(NO_STORAGE);
+  expect(await family.get("families", family.familyId)).toMatchObject({ keyCheck });
+});
+
+test("a code whose key cannot be stored says so, and is good for another try", async ({
+  family,
+  openDevice,
+}) => {
+  const first = await openDevice({ ...family, secrets: await giveDemoKey(family) }, "/parent/keys");
+  await button(first, "Show a code").click();
+  const code = await shownCode(first);
+
+  const prepare = breakStorage("setItem", "familyKeys");
+  const second = await openDevice(family, "/parent/keys", { prepare });
+  await enterCode(second, code);
+  await expect(second.getByRole("alert")).toHaveText(NO_STORAGE);
+
+  await mendStorage(second);
+  await enterCode(second, code);
+  await expect(heading(second, "This device has the key")).toBeVisible();
 });
 
 test("the demo button opens the demo family's notes", async ({ server, openDevice }) => {

@@ -14,7 +14,11 @@ export function EntryActions({ editor }) {
     <>
       {hasDraft && (
         <Row wrap gap="xs" justify="space-between">
-          <Words variant="note" tone={isDraftStored ? "muted" : "danger"}>
+          <Words
+            variant="note"
+            role={isDraftStored ? undefined : "alert"}
+            tone={isDraftStored ? "muted" : "danger"}
+          >
             {t(isDraftStored ? "draft.kept" : "draft.notKept")}
           </Words>
           <Button variant="text" label={t("draft.discard")} onPress={() => setAsking(true)} />

@@ -16,16 +16,22 @@ export function useUnlock() {
   const { receive } = useKeys();
   const form = useSchemaForm(keyCodeSchema, { code: "" });
   const [failure, setFailure] = useState(null);
+  // The server gives a code's keys once, so they are held for a retry if storing them fails.
+  const [claimed, setClaimed] = useState(null);
   const [isScanning, setScanning] = useState(false);
 
   const submit = form.handleSubmit(async ({ code }) => {
     setFailure(null);
+    let keys;
     try {
-      await receive(await claimKeys(api, code));
+      keys = claimed?.code === code ? claimed.keys : await claimKeys(api, code);
+      await receive(keys);
+      setClaimed(null);
       form.reset();
       showToast({ message: t("unlock.done") });
     } catch (error) {
-      setFailure(describeError(error));
+      if (keys) setClaimed({ code, keys });
+      setFailure(keys ? t("pending.failed") : describeError(error));
     }
   });
 
