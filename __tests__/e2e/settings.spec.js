@@ -79,6 +79,45 @@ test("sync status shows a change as unsent, then as refused with its reason", as
   await expect(text(page, "A tick wasn't saved")).toHaveCount(0);
 });
 
+test("an app opened offline still says when it last synced", async ({
+  server,
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice(family, "/parent/settings/sync");
+  await expect(heading(page, "Up to date")).toBeVisible();
+  server.clock.set("2027-01-07T07:25:00.000Z");
+  await expect(text(page, /^Today.*7:25/)).toBeVisible();
+
+  await cutApi(page);
+  await page.reload();
+  await expect(heading(page, "Working offline")).toBeVisible();
+  await expect(text(page, /^Today.*7:25/)).toBeVisible();
+});
+
+test("an invite's code is copied with nothing around it", async ({ family, openDevice }) => {
+  const permissions = ["clipboard-read", "clipboard-write"];
+  const page = await openDevice(family, "/parent/settings/parents", { permissions });
+  await button(page, "Make an invite code").click();
+  await button(page, "Copy code").click();
+
+  await expect(page.getByTestId("toast")).toContainText("Code copied.");
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  await expect(page.getByTestId("invite-code")).toHaveText(copied);
+});
+
+test("a browser that refuses to copy leaves the code to be selected", async ({
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice(family, "/parent/settings/parents", { permissions: [] });
+  await button(page, "Make an invite code").click();
+  await button(page, "Copy code").click();
+
+  await expect(page.getByRole("alert")).toContainText("Select the code");
+  await expect(page.getByTestId("invite-code")).toBeVisible();
+});
+
 test("a Google account adds a password, then changes it", async ({
   server,
   family,

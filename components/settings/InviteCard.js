@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,7 @@ import { useMoments } from "../../hooks/useMoments";
 import { passOn } from "../../services/passOn";
 import { showToast } from "../../services/toast";
 import { RequestFailure } from "../account";
-import { Button, Card, Column, EmojiTile, Words } from "../ui";
+import { Banner, Button, Card, Column, EmojiTile, Words } from "../ui";
 
 export function InviteCard() {
   const { t } = useTranslation("settings", { keyPrefix: "invite" });
@@ -64,7 +65,7 @@ function Invite({ code, expiresAt }) {
           {t("expiry", { moment: moment(expiresAt) })}
         </Words>
       </Column>
-      <RequestFailure error={passing.error} />
+      {passing.isError && <Banner tone="danger" icon={CircleAlert} message={t("notPassedOn")} />}
       {passOn && (
         <Button
           large
