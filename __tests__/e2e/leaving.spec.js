@@ -9,10 +9,17 @@ import {
   submit,
   withoutFamily,
 } from "../../test/browser/account.js";
-import { button, cutApi, heading, restoreApi, text } from "../../test/browser/actions.js";
+import { button, cutApi, heading, openTab, restoreApi, text } from "../../test/browser/actions.js";
 import { expect, test } from "../../test/browser/fixtures.js";
+import { choosePhoto } from "../../test/browser/jigsaw.js";
+import { quarteredPhoto } from "../../test/testPhotos.js";
 
 const DAY_MS = 24 * 60 * 60_000;
+
+async function coParentOf(server, family) {
+  const { accessToken, refreshToken, user } = await newCoParent(server, family.owner);
+  return { session: { accessToken, refreshToken, user: { ...user, familyId: family.familyId } } };
+}
 
 test("signing out warns of unsent changes, then clears the device", async ({
   family,
@@ -36,15 +43,65 @@ test("signing out warns of unsent changes, then clears the device", async ({
   }
 });
 
+test("a photo that has yet to go up counts in the sign-out warning, also after a restart", async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild();
+  const page = await openDevice(family, "/parent/shop");
+  await page.route("**/image", (route) => route.fulfill({ status: 503 }));
+  await button(page, "Add puzzle").click();
+  await choosePhoto(page, quarteredPhoto());
+  await button(page, "Turn").waitFor();
+  await button(page, "Save").click();
+  await expect.poll(() => family.list("puzzles")).toHaveLength(1);
+  await expect.poll(() => storedText(page)).not.toContain(".outbox.");
+
+  await page.goto("/parent");
+  await openTab(page, "Settings");
+  await button(page, "Sign out").click();
+  const sheet = page.getByRole("dialog");
+  await expect(sheet.getByRole("alert")).toContainText("1 change not sent yet");
+
+  await page.unroute("**/image");
+  await button(sheet, "Sign out").waitFor();
+  await expect(sheet.getByRole("alert")).toHaveCount(0);
+});
+
+test("a co-parent who deletes their account clears their device, and the family stays", async ({
+  server,
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  const coParent = await coParentOf(server, family);
+  const owner = await openDevice(family, "/parent/settings/parents");
+  const page = await openDevice(coParent, "/parent/settings");
+  await expect(button(owner, /^Remove /)).toBeVisible();
+
+  await button(page, "Delete account").click();
+  await expect(text(page, "The family keeps everything")).toBeVisible();
+  expect(await storedText(page)).toContain(ava.id);
+  await field(page, "Type DELETE to confirm").fill("DELETE");
+  await button(page, "Delete for good").click();
+
+  await expect(heading(page, "Pennywren")).toBeVisible();
+  const left = await storedText(page);
+  for (const trace of [family.familyId, ava.id, coParent.session.refreshToken]) {
+    expect(left).not.toContain(trace);
+  }
+  expect(await server.store.accounts.find(coParent.session.user.uid)).toBeUndefined();
+  await expect(button(owner, /^Remove /)).toHaveCount(0);
+  expect(await family.list("children")).toMatchObject([{ id: ava.id }]);
+});
+
 test("the owner's deletion clears their other device and a co-parent's", async ({
   server,
   family,
   openDevice,
 }) => {
   await family.addChild();
-  const { accessToken, refreshToken, user } = await newCoParent(server, family.owner);
-  const session = { accessToken, refreshToken, user: { ...user, familyId: family.familyId } };
-  const coParent = await openDevice({ session });
+  const coParent = await openDevice(await coParentOf(server, family));
   const tablet = await openDevice(family, "/who");
   const phone = await openDevice(family, "/parent/settings");
   await expect(parentTabs(coParent)).toBeVisible();
