@@ -1,7 +1,6 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { themedStyles } from "../../context/ThemeContext";
-import { radius } from "../../design";
+import { palettes, radius } from "../../design";
 import { Wren } from "../art";
 import { Emoji, EmojiTile } from "../ui";
 
@@ -19,7 +18,6 @@ const AROUND_THE_WREN = [
 const CROWN = { left: 103, top: 10, size: 25, turn: 14 };
 
 export function PaywallHero({ height }) {
-  const styles = useStyles();
   const unit = height / 100;
 
   function placed({ left, top, turn }) {
@@ -29,7 +27,7 @@ export function PaywallHero({ height }) {
 
   return (
     <View aria-hidden style={[styles.centred, { width: height * HERO_ASPECT, height }]}>
-      <View style={[styles.centred, styles.disc, { width: height, height }]}>
+      <View style={[styles.centred, styles.disc, styles.ground, { width: height, height }]}>
         <Wren pose="cheering" size={74 * unit} style={{ marginTop: 10 * unit }} />
       </View>
       <View style={placed(CROWN)}>
@@ -37,14 +35,16 @@ export function PaywallHero({ height }) {
       </View>
       {AROUND_THE_WREN.map(({ emoji, round, ...spot }) => (
         <View key={emoji} style={placed(spot)}>
-          <EmojiTile emoji={emoji} round={round} size={spot.size * unit} tone="card" />
+          <EmojiTile emoji={emoji} round={round} size={spot.size * unit} style={styles.ground} />
         </View>
       ))}
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   centred: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
-  disc: { borderRadius: radius.pill, backgroundColor: colors.card },
-}));
+  disc: { borderRadius: radius.pill },
+  // Light in either appearance, as a dark ground swallows the fox's ears and the wren's legs.
+  ground: { backgroundColor: palettes.light.card },
+});
