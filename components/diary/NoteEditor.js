@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { LIMITS } from "../../domain/limits";
 import { useEntryEditor } from "../../hooks/diary/useEntryEditor";
+import { useLayout } from "../../hooks/useLayout";
 import { DateField, Field, TextField } from "../fields";
 import { Button, Page } from "../ui";
 import { EntryActions } from "./EntryActions";
 
+const PAGE_SHARE = 0.42;
+const PHONE_PAGE_HEIGHT = 260;
+
 export function NoteEditor(which) {
   const { t } = useTranslation("diary");
+  const { isRoomy, height } = useLayout();
   const editor = useEntryEditor(which);
   const field = { control: editor.control, onChange: editor.keepDraft };
 
@@ -29,11 +33,9 @@ export function NoteEditor(which) {
         label={t("notes.text")}
         placeholder={t("notes.placeholder")}
         limit={LIMITS.entryText}
-        inputStyle={styles.page}
+        inputStyle={{ minHeight: isRoomy ? height * PAGE_SHARE : PHONE_PAGE_HEIGHT }}
       />
       <EntryActions editor={editor} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ page: { minHeight: 260 } });

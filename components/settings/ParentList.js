@@ -33,7 +33,7 @@ function ParentRow({ uid, email, isMe, isOwner, isRemovable }) {
     <>
       <ListRow
         icon={isOwner ? Crown : UserRound}
-        title={name}
+        title={wrappable(name)}
         subtitle={t(isOwner ? "parents.owner" : "parents.coParent")}
         trailing={isMe && <Pill tone="good" label={t("parents.me")} />}
         action={
@@ -61,4 +61,9 @@ function ParentRow({ uid, email, isMe, isOwner, isRemovable }) {
       </ConfirmSheet>
     </>
   );
+}
+
+// An address too long for its line then breaks at the "@", not at whichever letter is last.
+function wrappable(email) {
+  return email.replace("@", "\u200B@");
 }
