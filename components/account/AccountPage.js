@@ -27,7 +27,7 @@ export function AccountPage({ pose = "waving", title, message, children, ...page
           style={[
             styles.column,
             hasScene && isLandscape && styles.centred,
-            isShort && styles.broad,
+            (isShort || isLargeText) && styles.broad,
             isSplit && styles.split,
           ]}
         >

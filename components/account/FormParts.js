@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { fonts, sizes, typography } from "../../design";
 import { LIMITS } from "../../domain/limits";
+import { useLayout } from "../../hooks/useLayout";
 import { Field, TextField } from "../fields";
 import { Button } from "../ui";
 import { RequestFailure } from "./RequestFailure";
@@ -60,6 +61,7 @@ export function FamilyNameField(props) {
 
 export function CodeField(props) {
   const { t } = useTranslation("account");
+  const { isLargeText } = useLayout();
   return (
     <Field
       as={TextField}
@@ -68,7 +70,7 @@ export function CodeField(props) {
       autoComplete="one-time-code"
       autoCapitalize="characters"
       autoCorrect={false}
-      inputStyle={styles.code}
+      inputStyle={[isLargeText ? typography.section : typography.step, styles.code]}
       {...props}
     />
   );
@@ -86,7 +88,6 @@ export function FormSubmit({ form, label, wording }) {
 
 const styles = StyleSheet.create({
   code: {
-    ...typography.step,
     fontFamily: fonts.bold,
     minHeight: sizes.childTarget,
     letterSpacing: 2,

@@ -1,9 +1,11 @@
+import { useLayout } from "../../hooks/useLayout";
 import { Button, Row, Words } from "../ui";
 
 /** A quiet sentence that ends in a link. */
 export function LinkLine({ message, label, onPress }) {
+  const { isLargeText } = useLayout();
   return (
-    <Row wrap gap="none" justify="center">
+    <Row wrap gap={isLargeText ? "xs" : "none"} justify="center">
       <Words tone="muted" center>
         {message}
       </Words>

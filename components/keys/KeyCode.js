@@ -11,12 +11,14 @@ import { Column, Row, Words } from "../ui";
 /** A code to scan, and the same code to type. The QR is black on white in either appearance. */
 export const KeyCode = memo(function KeyCode({ code, children }) {
   const { t } = useTranslation("diary");
-  const { isShort, isNarrow } = useLayout();
+  const { isShort, isNarrow, isLargeText } = useLayout();
   const { size, data } = encode(code, { ecc: "M", border: 4 });
   const squares = data.flatMap((row, y) =>
     row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : "")),
   );
-  const lines = code.match(/.{16}/g).map((half) => half.match(/.{4}/g).join(" "));
+  const lines = code
+    .match(isLargeText ? /.{8}/g : /.{16}/g)
+    .map((line) => line.match(/.{4}/g).join(" "));
   const width = size * (isShort || isNarrow ? 5 : 7);
   const Frame = isShort ? Row : Column;
 
@@ -33,7 +35,7 @@ export const KeyCode = memo(function KeyCode({ code, children }) {
           selectable
           center
           testID="key-code"
-          variant={isShort || isNarrow ? "section" : "step"}
+          variant={isShort || isNarrow || isLargeText ? "section" : "step"}
           style={styles.code}
         >
           {lines.join("\n")}

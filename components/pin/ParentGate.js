@@ -6,7 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { InFrontContext } from "../../context/InFrontContext";
 import { sizes } from "../../design";
 import { useIsParentMode, useParentVisit } from "../../hooks/useParentMode";
-import { Column, EmojiTile, Page, Words } from "../ui";
+import { Column, EmojiTile, Page } from "../ui";
+import { PadHeading } from "./PadHeading";
 import { PinCheck } from "./PinCheck";
 
 /**
@@ -39,14 +40,8 @@ export function ParentGate({ children }) {
 
 function PinScreen({ onPass }) {
   const { t } = useTranslation("pin");
-  const header = (
-    <>
-      <EmojiTile round emoji="🔒" size={64} tone="coin" />
-      <Words variant="title" heading={1} center>
-        {t("title")}
-      </Words>
-    </>
-  );
+  const lock = <EmojiTile round emoji="🔒" size={64} tone="coin" />;
+  const header = <PadHeading picture={lock} title={t("title")} />;
   return (
     <Page wide onClose={() => router.push("/who")}>
       <Column justify="center" style={styles.centred}>

@@ -1,4 +1,5 @@
 export { ChangePinSheet } from "./ChangePinSheet";
 export { NewPin } from "./NewPin";
+export { PadHeading } from "./PadHeading";
 export { ParentGate } from "./ParentGate";
 export { PinCheck } from "./PinCheck";

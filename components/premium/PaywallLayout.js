@@ -18,7 +18,7 @@ export function PaywallLayout({ offer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const layout = useLayout();
-  const { width, height, isLandscape, isWide } = layout;
+  const { width, height, isLandscape, isWide, isLargeText } = layout;
   const offerPlace = placeOfOffer(layout);
   const sideWidth = width * SIDE_SHARE;
 
@@ -52,7 +52,7 @@ export function PaywallLayout({ offer, onClose, children }) {
               <PaywallHero height={height * TOP_SHARE * (isWide ? 1.3 : 1)} />
             </View>
           )}
-          <View style={[styles.column, styles.words]}>
+          <View style={[styles.column, styles.words, isLargeText && styles.broad]}>
             {children}
             {offerPlace === "below" && offer}
           </View>
@@ -95,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: sizes.sheet,
     paddingHorizontal: space.lg,
   },
+  broad: { maxWidth: sizes.form },
   words: { gap: space.lg, paddingVertical: space.xl },
   pinned: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -3,27 +3,26 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { sizes } from "../../design";
 import { useSecretCheck } from "../../hooks/diary/useSecretCheck";
 import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { BackButton, openPicker } from "../child";
-import { PinCheck } from "../pin";
-import { Avatar, Button, Column, LiveWords, Page, Words } from "../ui";
+import { PadHeading, PinCheck } from "../pin";
+import { Avatar, Button, Column, LiveWords, Page, RoundButton } from "../ui";
 import { PicturePad } from "./PicturePad";
 
 export function SecretScreen({ onPass }) {
   const { t } = useTranslation("diary");
   const child = useChild();
-  const { isShort, isNarrow } = useLayout();
+  const { isShort, isNarrow, isLargeText } = useLayout();
   const { check, pass, wasWrong, isResting } = useSecretCheck(child, onPass);
   const [isAskingPin, setAskingPin] = useState(false);
 
   const header = (
     <>
       <Avatar child={child} size={isShort || isNarrow ? 64 : 112} />
-      <Words variant="title" heading={1} center>
-        {t(isAskingPin ? "secret.letIn" : "secret.hello", { name: child.name })}
-      </Words>
+      <PadHeading title={t(isAskingPin ? "secret.letIn" : "secret.hello", { name: child.name })} />
     </>
   );
 
@@ -38,18 +37,17 @@ export function SecretScreen({ onPass }) {
   }
 
   const message = wasWrong ? "secret.wrong" : "secret.ask";
+  const help = { icon: Lock, label: t("secret.forgot"), onPress: () => setAskingPin(true) };
   return (
     <Page
       wide
       leading={<BackButton onPress={openPicker} />}
       actions={
-        <Button
-          pill
-          variant="quiet"
-          icon={Lock}
-          label={t("secret.forgot")}
-          onPress={() => setAskingPin(true)}
-        />
+        isNarrow && isLargeText ? (
+          <RoundButton size="child" {...help} />
+        ) : (
+          <Button pill variant="quiet" {...help} />
+        )
       }
     >
       <Column justify="center" style={styles.centred}>
@@ -71,4 +69,6 @@ export function SecretScreen({ onPass }) {
   );
 }
 
-const styles = StyleSheet.create({ centred: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, alignSelf: "center", width: "100%", maxWidth: sizes.form },
+});

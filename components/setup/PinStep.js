@@ -1,16 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { NewPin } from "../pin";
-import { Words } from "../ui";
+import { NewPin, PadHeading } from "../pin";
 import { SetupPage } from "./SetupPage";
 
 export function PinStep({ onChosen, onBack }) {
   const { t } = useTranslation("account");
-  const header = (
-    <Words variant="title" heading={1} center>
-      {t("setup.pin.title")}
-    </Words>
-  );
+  const header = <PadHeading title={t("setup.pin.title")} />;
   return (
     <SetupPage step="pin" pose="thinking" onBack={onBack}>
       <NewPin header={header} prompt={t("setup.pin.message")} onChosen={onChosen} />

@@ -13,7 +13,7 @@ export function WelcomePage({ children }) {
   const { t } = useTranslation("account");
   const styles = useStyles();
   const layout = useLayout();
-  const { isLandscape, isNarrow, isShort, isRoomy } = layout;
+  const { isLandscape, isNarrow, isShort, isRoomy, isLargeText } = layout;
   const isTight = isNarrow || isShort;
   const scene = <ScenePanel plays heightShare={isNarrow ? 0.32 : 0.42} style={styles.growing} />;
 
@@ -30,7 +30,12 @@ export function WelcomePage({ children }) {
         <SafeAreaView edges={["bottom", "right"]}>
           <Column
             gap={isTight ? "lg" : "xxxl"}
-            style={[styles.column, isTight && styles.tight, isRoomy && styles.roomy]}
+            style={[
+              styles.column,
+              isTight && styles.tight,
+              isRoomy && styles.roomy,
+              isLargeText && styles.broad,
+            ]}
           >
             <Column gap={isTight ? "xs" : "sm"}>
               <Words variant={nameVariant(layout)} heading={1} center>
@@ -66,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: space.sm,
     paddingHorizontal: space.xxl,
   },
+  broad: { maxWidth: sizes.form },
   roomy: { paddingTop: space.giant, paddingBottom: space.giant },
   tight: { paddingTop: space.lg, paddingHorizontal: space.lg },
 }));
