@@ -35,6 +35,23 @@ test("a reload, the back button and a typed address all stay behind the PIN", as
   await expect(page.getByRole("tab", { name: "Settings", selected: true })).toBeVisible();
 });
 
+test("a parent's Undo is gone once the device is handed to a child", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  await family.finish(await family.addRoutine(ava), ava);
+  const page = await openDevice(family);
+  const undo = button(page.getByTestId("toast"), "Undo");
+  await button(page, "Approve Morning for Ava").click();
+  await expect(undo).toBeVisible();
+
+  await button(page, "Child view").click();
+  await button(page, /^Ava/).click();
+  // Not a check that waits: the toast would go by itself in the end.
+  expect(await undo.count()).toBe(0);
+});
+
 test("five wrong tries lock the PIN for a minute, through a restart", async ({
   family,
   openDevice,

@@ -28,6 +28,16 @@ async function beginPuzzle(page, photo, file) {
   await cropper(page).waitFor();
 }
 
+async function takePhoto(page, buffer) {
+  const opening = page.waitForEvent("filechooser");
+  // A press too soon after the last is taken as half of a double tap.
+  await expect(async () => {
+    await button(page, "Take a photo").click();
+    expect(await page.locator("input[capture]").count()).toBe(1);
+  }).toPass();
+  await (await opening).setFiles({ name: "shot.jpg", mimeType: "image/jpeg", buffer });
+}
+
 /** Saves, and resolves to the quarters of the picture that the server then has. */
 async function save(page, family) {
   await button(page, "Save").click();
@@ -143,6 +153,23 @@ test("a file that is no photo gets a clear message, and odd photos work", async 
   const tinyAndClear = plainImage(2, 1, "#0000").png().toBuffer();
   await beginPuzzle(page, tinyAndClear, { name: "dot.png", mimeType: "image/png" });
   expect(await save(page, family)).toEqual(Array(4).fill("#fff"));
+});
+
+test("a camera that fails says so, costs no earlier photo, and can be tried again", async ({
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice(family, "/parent/shop");
+  await beginPuzzle(page, plainImage(600, 600, "#fff").jpeg().toBuffer());
+  await takePhoto(page, Buffer.alloc(0));
+  await expect(page.getByRole("alert")).toHaveText(
+    "The camera didn't give a photo. Try again, or choose one that you have.",
+  );
+  await expect(cropper(page)).toBeVisible();
+
+  await takePhoto(page, await quarteredPhoto());
+  await expect(page.getByRole("alert")).toBeHidden();
+  expect(await save(page, family)).toEqual(QUARTERS);
 });
 
 test("a photo picked offline is playable, survives a reload and a failed upload, and arrives", async ({
