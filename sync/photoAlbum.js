@@ -10,6 +10,7 @@ export function createPhotoAlbum(photos, scope) {
   const nameOf = (puzzleId, file) => `${prefix}${puzzleId}.${file}`;
   const store = createStore(() => ({ isLoaded: false, held: {} }));
   const inTurn = pLimit(1);
+  let isAllRead = false;
 
   async function show(puzzleId, file) {
     const uri = await photos.uriOf(nameOf(puzzleId, file));
@@ -19,16 +20,26 @@ export function createPhotoAlbum(photos, scope) {
     if (replaced && replaced !== file) await photos.remove(nameOf(puzzleId, replaced));
   }
 
+  async function read(name) {
+    const [puzzleId, ...file] = name.slice(prefix.length).split(".");
+    const held = store.getState().held[puzzleId];
+    if (!held) await show(puzzleId, file.join("."));
+    else if (nameOf(puzzleId, held.file) !== name) await photos.remove(name);
+  }
+
+  /** Resolves to the errors of what could not be read, which the next call tries again. */
   async function load() {
-    if (store.getState().isLoaded) return;
-    try {
-      for (const name of (await photos.names()).filter((each) => each.startsWith(prefix))) {
-        const [puzzleId, ...file] = name.slice(prefix.length).split(".");
-        await show(puzzleId, file.join("."));
-      }
-    } finally {
-      store.setState({ isLoaded: true });
+    if (isAllRead) return [];
+    const failures = [];
+    function note(error) {
+      failures.push(error);
     }
+    for (const name of (await photos.names().catch(note)) ?? []) {
+      if (name.startsWith(prefix)) await read(name).catch(note);
+    }
+    isAllRead = failures.length === 0;
+    store.setState({ isLoaded: true });
+    return failures;
   }
 
   async function add(save, puzzleId, file, source) {

@@ -65,9 +65,8 @@ export function createPhotoQueue({ family, api, photos, newId, isSignedIn }) {
   }
 
   async function work() {
-    await album.load();
+    const failures = await album.load();
     await removeUnused();
-    const failures = [];
     for (const puzzle of listed(family.store.getState().tables.puzzles.values()).reverse()) {
       await transferFor(puzzle)?.(puzzle).catch((error) => failures.push(error));
     }
@@ -76,6 +75,7 @@ export function createPhotoQueue({ family, api, photos, newId, isSignedIn }) {
 
   return {
     album: album.store,
+    loadAlbum: album.load,
     uploads,
 
     /** Makes every transfer that is due, newest first. Rejects if one is worth another try. */

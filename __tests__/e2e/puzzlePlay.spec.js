@@ -1,3 +1,4 @@
+import { addPicturePuzzle } from "../../dev/demo/puzzles.js";
 import { button, cutApi, heading, restoreApi } from "../../test/browser/actions.js";
 import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
@@ -55,6 +56,32 @@ test("acceptance check 10: by touch, resumed on a second device, and played agai
     .toMatchObject({ round: 1, completedAt, placedPieces: [expect.any(Number)] });
   expect(await family.list("purchases")).toHaveLength(1);
 });
+
+test("a photo that can't be read at one go still shows after a reload with no network", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  await addPicturePuzzle(family, "farm", { price: 4 });
+  await addPicturePuzzle(family, "camp", { price: 6 });
+  const page = await openDevice(family, `/child/${ava.id}/puzzles`);
+  const cards = button(page, /^Locked puzzle/);
+  await expect(cards).toHaveCount(2);
+
+  await cutApi(page);
+  await page.addInitScript(failFirstPhotoRead);
+  await page.reload();
+  await expect(cards).toHaveCount(2);
+});
+
+function failFirstPhotoRead() {
+  const { get } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.get = function failOnce(name) {
+    if (!name.includes(".photo.")) return get.call(this, name);
+    IDBObjectStore.prototype.get = get;
+    throw new DOMException("The database is busy.", "UnknownError");
+  };
+}
 
 test("25 pieces on a small phone: scrolling, a palm, a drop off the screen and a rotation lose nothing", async ({
   family,

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useSession } from "../../context/DeviceContext";
@@ -23,7 +24,12 @@ function queueOf(family, { api, user }) {
 
 /** { isLoaded, held }, where `held` has this device's photos by puzzle id. */
 export function usePhotoAlbum() {
-  return useStore(usePhotoQueue().album);
+  const { album, loadAlbum } = usePhotoQueue();
+  // The queue loads it too, but starts late, and on a busy device very late.
+  useEffect(() => {
+    loadAlbum();
+  }, [loadAlbum]);
+  return useStore(album);
 }
 
 export function usePhotoUri(puzzleId) {
