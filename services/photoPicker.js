@@ -19,9 +19,9 @@ export async function pickPhoto(source) {
     source === "camera"
       ? [requestCameraPermissionsAsync, launchCameraAsync]
       : [requestMediaLibraryPermissionsAsync, launchImageLibraryAsync];
-  if (!(await askPermission()).granted) return { problem: "denied" };
 
   try {
+    if (!(await askPermission()).granted) return { problem: "denied" };
     const { canceled, assets } = await launch({ mediaTypes: ["images"] });
     if (canceled) return {};
     const [asset] = assets;
