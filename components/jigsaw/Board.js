@@ -11,15 +11,17 @@ const MELT = { move: "fadeIn", delay: 450, slower: 5 };
 
 export function Board({ game, board: { frame, rim }, label, children }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { cut, uri, placed, guide, isWhole, isJustFinished } = game;
   const size = frame.width - 2 * rim;
+  // In the dark, a bright photo's ghost is the very grey of an outline.
+  const seams = isDark ? `${colors.text}73` : `${colors.outline}99`;
 
   return (
     <View style={[styles.frame, frame, { padding: rim, borderRadius: radius.sm + rim }]}>
       <View testID="board" style={styles.felt}>
         {guide === "picture" && <Ghost uri={uri} />}
-        {guide !== "none" && <CutLines cut={cut} size={size} color={`${colors.outline}99`} />}
+        {guide !== "none" && <CutLines cut={cut} size={size} color={seams} />}
         <PlacedPieces cut={cut} uri={uri} placed={placed} />
         {isWhole && (
           <Moving {...(isJustFinished && MELT)} style={StyleSheet.absoluteFill}>

@@ -1,3 +1,5 @@
+import KeyRound from "lucide-react-native/icons/key-round";
+import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 
 import { ChunkyButton } from "../ui";
@@ -6,12 +8,17 @@ import { ChunkyButton } from "../ui";
 export function UnlockButton({ puzzle, onUnlock, onPlay }) {
   const { t } = useTranslation("puzzles");
   if (puzzle.stage !== "locked") {
-    return <ChunkyButton large emoji="🧩" label={t("tab.play")} onPress={() => onPlay(puzzle)} />;
+    return <ChunkyButton large icon={Play} label={t("tab.play")} onPress={() => onPlay(puzzle)} />;
   }
   if (puzzle.coinsLeft < 0) {
     return <ChunkyButton large disabled label={t("moreCoins", { count: -puzzle.coinsLeft })} />;
   }
   return (
-    <ChunkyButton large emoji="🔑" label={t("offer.unlock")} onPress={() => onUnlock(puzzle)} />
+    <ChunkyButton
+      large
+      icon={KeyRound}
+      label={t("offer.unlock")}
+      onPress={() => onUnlock(puzzle)}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import PartyPopper from "lucide-react-native/icons/party-popper";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +16,7 @@ import { Rosette } from "./Rosette";
 
 export function CeremonyStage({ child, threshold, onAccept }) {
   const { t } = useTranslation("trophies");
-  const { isRoomy } = useLayout();
+  const { isRoomy, isLargeText } = useLayout();
   const play = useFeedback();
   const title = t("ceremony.title");
   const praise = t("ceremony.praise", { name: child.name, threshold });
@@ -32,12 +33,19 @@ export function CeremonyStage({ child, threshold, onAccept }) {
           key={threshold}
           tinted
           header={<Avatar onTint child={child} size={56} />}
-          footer={<ChunkyButton large emoji="🙌" label={t("ceremony.accept")} onPress={onAccept} />}
+          footer={
+            <ChunkyButton
+              large
+              icon={PartyPopper}
+              label={t("ceremony.accept")}
+              onPress={onAccept}
+            />
+          }
           overlay={<Confetti />}
         >
           <Scene picture={<Spotlight threshold={threshold} />}>
             <Headline>{title}</Headline>
-            <Words variant={isRoomy ? "title" : "step"} tone="accent" center>
+            <Words variant={isRoomy && !isLargeText ? "title" : "step"} tone="accent" center>
               {praise}
             </Words>
           </Scene>
