@@ -18,6 +18,7 @@ export function Finish({ checklist }) {
   const finish = useFinish(checklist);
   const { routine } = checklist;
   const isSnug = isShort || isNarrow || isLargeText;
+  const pinTitle = t("finish.pinTitle", { title: routine.title });
 
   return (
     <ChildFrame
@@ -62,7 +63,11 @@ export function Finish({ checklist }) {
         )}
       </Scene>
       {finish.isAskingPin && (
-        <Sheet title={t("finish.pinTitle", { title: routine.title })} onClose={finish.closePin}>
+        <Sheet
+          title={isLargeText ? t("finish.shortPinTitle") : pinTitle}
+          label={pinTitle}
+          onClose={finish.closePin}
+        >
           <PinCheck onPass={finish.approve} />
         </Sheet>
       )}

@@ -9,13 +9,16 @@ import { CoinPill, Column, Meter, Pill, Row, Words } from "../ui";
 import { Frost } from "./Frost";
 
 const SHEET_PHOTO = 280;
+// Leaves room for the price above the button.
+const SNUG_PHOTO = 112;
 
 /** What a puzzle costs, in a sheet or as a whole `page`. Once unlocked, its frost thaws. */
 export function PuzzleOffer({ puzzle: { uri, title, stage, pieces, price, coinsLeft }, page }) {
   const { t } = useTranslation("puzzles");
-  const { width, height, isShort } = useLayout();
+  const { width, height, isShort, isNarrow, isLargeText } = useLayout();
   const isLocked = stage === "locked";
-  const size = Math.min(page ? width - space.giant : SHEET_PHOTO, height * (page ? 0.42 : 0.36));
+  const full = Math.min(page ? width - space.giant : SHEET_PHOTO, height * (page ? 0.42 : 0.36));
+  const size = isNarrow && isLargeText ? SNUG_PHOTO : full;
   const Frame = isShort ? Row : Column;
   const outlook = coinsLeft < 0 ? t("offer.keepGoing") : t("offer.left", { count: coinsLeft });
 

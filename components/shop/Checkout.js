@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import PartyPopper from "lucide-react-native/icons/party-popper";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,6 +10,7 @@ import { useChild } from "../../hooks/useChild";
 import { useLayout } from "../../hooks/useLayout";
 import { Wren } from "../art";
 import { Confetti } from "../celebrate";
+import { useChildColumn } from "../child";
 import { ChunkyButton, CoinPill, Column, Emoji, LiveWords, Row, Sheet, Words } from "../ui";
 import { Ticket } from "./Ticket";
 
@@ -18,8 +20,10 @@ export function Checkout({ childId, reward, onClose }) {
   const styles = useStyles();
   const { isShort, isLargeText } = useLayout();
   const { isBought, isCelebrating, buy } = useCheckout({ childId, reward, onRefused: onClose });
+  // The price must show above the buttons, with no scrolling.
+  const isTight = useChildColumn().isCramped && isLargeText;
   const size = isShort || isLargeText ? 72 : 136;
-  const Hero = isShort ? Row : Column;
+  const Hero = isShort || isTight ? Row : Column;
   const step = isBought ? "bought" : "ask";
 
   return (
@@ -35,7 +39,8 @@ export function Checkout({ childId, reward, onClose }) {
             large
             grow
             label={t(`${step}.confirm`)}
-            {...(isBought ? { emoji: "🙌", onPress: onClose } : { icon: Check, onPress: buy })}
+            icon={isBought ? PartyPopper : Check}
+            onPress={isBought ? onClose : buy}
           />
         </Row>
       }
@@ -48,7 +53,7 @@ export function Checkout({ childId, reward, onClose }) {
             <Emoji emoji={reward.emoji} size={size * 0.64} />
           )}
         </View>
-        <LiveWords variant="step" center>
+        <LiveWords variant={isTight ? "strong" : "step"} center={!isTight}>
           {isBought ? t("bought.message") : reward.title}
         </LiveWords>
       </Hero>
