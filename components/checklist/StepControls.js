@@ -19,7 +19,12 @@ export const StepControls = memo(function StepControls({ label, shape, timer }) 
       <SayButton
         tone="plain"
         words={label}
-        style={[styles.speaker, beside && styles.level, centred && styles.inCorner]}
+        style={[
+          styles.speaker,
+          beside && styles.level,
+          centred && styles.inCorner,
+          shape === "stacked" && styles.byPicture,
+        ]}
       />
       {timer && <View style={[styles.timer, centred && styles.centred, indent]}>{timer}</View>}
     </View>
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
   onTile: { top: space.sm, start: space.sm, end: space.sm },
   speaker: { alignSelf: "flex-end", marginEnd: MARK, opacity: 0.6 },
   level: { marginVertical: "auto" },
+  byPicture: { marginTop: (STEP_SHAPES.stacked.picture - sizes.childTarget) / 2 },
   inCorner: { alignSelf: "flex-start" },
   timer: { alignSelf: "flex-start", maxWidth: "100%", pointerEvents: "box-none" },
   centred: { alignSelf: "center" },

@@ -12,18 +12,22 @@ import { OfflineChip } from "../shell";
 import { Blank, Button, Column, Grid, Page, Row, Words } from "../ui";
 import { ChildTile } from "./ChildTile";
 
+const NARROWEST_TILE = 130;
 const WIDEST_TILE = 360;
+const LETTER_WIDTH = 19;
 
 export function ChildPicker() {
   const { t } = useTranslation("child");
   const { children, pick, leave } = useChildPicker();
-  const { fontScale, isLandscape, isShort, isNarrow, isRoomy } = useLayout();
+  const { fontScale, isLandscape, isLargeText, isShort, isNarrow, isRoomy } = useLayout();
   const { isCramped } = useChildColumn();
   const columns = columnsFor(children.length, isLandscape);
-  const isSnug = isShort || isNarrow || children.length > 4;
-  const phoneTile = isSnug ? "small" : "medium";
+  const isSnug = isShort || isNarrow || (isLargeText && !isRoomy) || children.length > 4;
+  const snugTile = isLargeText ? "wordy" : "small";
+  const phoneTile = isSnug ? snugTile : "medium";
   const tabletTile = children.length <= 2 && !isCramped ? "huge" : "large";
   const tileSize = isRoomy ? tabletTile : phoneTile;
+  const snugTitle = isLargeText ? "step" : "title";
   const Title = isSnug ? Row : Column;
 
   const grownUps = (
@@ -38,7 +42,7 @@ export function ChildPicker() {
       <Column align="center" justify="center" gap={isSnug ? "md" : "xxl"} style={styles.stage}>
         <Title align="center" style={styles.title}>
           <Logo size={isSnug ? 48 : 80} />
-          <Words variant={isSnug ? "title" : "display"} heading={1} center>
+          <Words variant={isSnug ? snugTitle : "display"} heading={1} center>
             {t("picker.title")}
           </Words>
         </Title>
@@ -52,7 +56,7 @@ export function ChildPicker() {
           />
         ) : (
           <Grid
-            minWidth={130}
+            minWidth={narrowestTile(children, fontScale)}
             maxColumns={columns}
             gap="lg"
             style={{ width: "100%", maxWidth: columns * WIDEST_TILE * fontScale }}
@@ -67,6 +71,12 @@ export function ChildPicker() {
       </Column>
     </Page>
   );
+}
+
+// Large text widens a tile only as far as a name needs, so that no sibling is pushed out of sight.
+function narrowestTile(children, fontScale) {
+  const letters = Math.max(...children.map(({ name }) => name.length));
+  return Math.min(NARROWEST_TILE, Math.max(NARROWEST_TILE / fontScale, letters * LETTER_WIDTH));
 }
 
 // Even rows: four are two by two, and six are two threes.

@@ -10,6 +10,7 @@ import { Avatar, ChunkyCard, EmojiTile, Pill, Words } from "../ui";
 
 const SIZES = {
   small: { avatar: 72, picture: 36, nameFits: 7, inset: space.md },
+  wordy: { avatar: 72, picture: 36, nameFits: 7, inset: space.md, nameSize: "step" },
   medium: { avatar: 104, picture: 40, nameFits: 10, inset: space.lg },
   large: { avatar: 152, picture: 60, nameFits: 14, inset: space.lg },
   huge: { avatar: 220, picture: 72, nameFits: 14, inset: space.xxxl, nameSize: "display" },

@@ -37,7 +37,7 @@ function PieceCountField({ value, onChange, label, hint, disabled }) {
   const styles = useStyles();
   return (
     <FieldFrame label={label} hint={hint}>
-      <Row wrap gap="sm" align="stretch" role="radiogroup" aria-label={label}>
+      <Row gap="sm" align="stretch" role="radiogroup" aria-label={label}>
         {PIECE_COUNTS.map((count) => {
           const isChosen = count === value;
           const ages = t(`editor.ages.${count}`);
@@ -55,7 +55,7 @@ function PieceCountField({ value, onChange, label, hint, disabled }) {
               <Words variant="step" tone={isChosen ? "primary" : "text"}>
                 {count}
               </Words>
-              <Words variant="caption" tone={isChosen ? "primary" : "muted"}>
+              <Words variant="caption" tone={isChosen ? "primary" : "muted"} center>
                 {ages}
               </Words>
             </Touchable>
@@ -68,7 +68,7 @@ function PieceCountField({ value, onChange, label, hint, disabled }) {
 
 const useStyles = themedStyles((colors) => ({
   option: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: "center",
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,

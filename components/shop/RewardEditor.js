@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { LIMITS } from "../../domain/limits";
 import { useRewardEditor } from "../../hooks/shop/useRewardEditor";
+import { useLayout } from "../../hooks/useLayout";
 import { useAllowance } from "../../hooks/usePlan";
 import { goBack } from "../../services/navigation";
 import { DeleteButton, EditorPage } from "../editor";
@@ -16,6 +18,8 @@ export function RewardEditor({ reward }) {
   const { t } = useTranslation("shop");
   const editor = useRewardEditor(reward);
   const { isReadOnly } = useAllowance("rewards");
+  const { isLargeText, isWide } = useLayout();
+  const isStacked = isLargeText && !isWide;
   const { control } = editor;
   const remove = reward && (
     <DeleteButton
@@ -41,7 +45,7 @@ export function RewardEditor({ reward }) {
 
   return (
     <EditorPage editor={editor} title={t(editor.isNew ? "editor.new" : "editor.edit")}>
-      <Row align="flex-start">
+      <Row align="flex-start" style={isStacked && styles.stacked}>
         <Field
           control={control}
           name="emoji"
@@ -51,7 +55,7 @@ export function RewardEditor({ reward }) {
           onChange={editor.keepPicture}
         />
         <Field
-          grow
+          grow={!isStacked}
           control={control}
           name="title"
           as={TextField}
@@ -76,3 +80,5 @@ export function RewardEditor({ reward }) {
     </EditorPage>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: "column", alignItems: "stretch" } });
