@@ -1,5 +1,6 @@
 import { button, heading, openTab, text } from "../../test/browser/actions.js";
 import { createMorningFamily, heard, listenIn, step } from "../../test/browser/checklist.js";
+import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 
 const dayPath = ({ ava }) => `/child/${ava.id}`;
@@ -50,6 +51,29 @@ test("a new device replays nothing old, and celebrates a later approval at the c
   await expect(button(page, /^45 coins/)).toHaveText("45");
   const earnings = (await heard(page, "announced")).filter((line) => line.startsWith("You earned"));
   expect(earnings).toEqual(["You earned 5 coins!"]);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("news and a rotation behind a checklist wait for the day to be in front again", async ({
+  server,
+  openDevice,
+}) => {
+  const family = await createMorningFamily(server, { daysDone: 2 });
+  const { ava, morning } = family;
+  const page = await openDevice(family, `${dayPath(family)}/trophies`);
+  await openTab(page, "Today");
+  await button(page, /^Morning/).click();
+  await step(page, "Get dressed").waitFor();
+
+  await page.setViewportSize(SIZES.landscape);
+  await family.complete(morning, ava);
+  await expect(text(page, /^5 coins are yours/)).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await page.goBack();
+  await button(page, "Hooray!").click();
+  await openTab(page, "Trophies");
+  await expect(picture(page, /^30-day trophy/)).toBeInViewport({ ratio: 0.7 });
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
