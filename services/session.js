@@ -5,7 +5,7 @@ const SECRET_NAME = "session";
  * runs when the account or its family changes; `endedBy` is the server's code when it ended either.
  */
 export async function openSession({ send, secrets, onUserChange }) {
-  let current = JSON.parse(await secrets.getItem(SECRET_NAME));
+  let current = parseSession(await secrets.getItem(SECRET_NAME));
   let refreshing = null;
 
   async function replace(next, endedBy = null) {
@@ -86,6 +86,15 @@ export async function openSession({ send, secrets, onUserChange }) {
       await replace(null);
     },
   };
+}
+
+// A damaged one counts as signed out, which keeps unsent changes for the next sign-in.
+function parseSession(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
 }
 
 function isSameUser(a, b) {

@@ -26,6 +26,20 @@ test("calls that meet an expired token share one refresh", async () => {
   expect(urls.filter((url) => url === "/auth/refresh")).toHaveLength(1);
 });
 
+test("a damaged session opens signed out, and unsent changes outlast it", async () => {
+  const login = newLogin();
+  const family = await createServerFamily(server, login);
+  const device = await createNodeDevice(server, family);
+  await device.send("family.update", { name: "Renamed offline" });
+  await device.disk.secrets.setItem("session", '{"accessTo');
+  await device.restart();
+  expect(device.account.getState().user).toBeNull();
+
+  await device.session.signIn("/auth/login", login);
+  await device.sync();
+  expect(await family.get("families", family.familyId)).toMatchObject({ name: "Renamed offline" });
+});
+
 test("a forced sign-out keeps unsent changes, for that account alone", async () => {
   const [login, otherLogin] = [newLogin(), newLogin()];
   const family = await createServerFamily(server, login);
