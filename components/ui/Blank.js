@@ -20,11 +20,11 @@ export function Blank({
   ...rest
 }) {
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
   const disc = compact || isShort ? 88 : 144;
   const Action = chunky ? ChunkyButton : Button;
   return (
-    <View style={[styles.blank, style]} {...rest}>
+    <View style={[styles.blank, { maxWidth: 400 * fontScale }, style]} {...rest}>
       <View style={[styles.disc, { width: disc, height: disc }]}>
         <Wren pose={pose} size={disc * 0.72} />
       </View>
@@ -49,7 +49,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     gap: space.sm,
     width: "100%",
-    maxWidth: 400,
     padding: space.lg,
   },
   disc: {
