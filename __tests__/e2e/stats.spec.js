@@ -1,13 +1,21 @@
 import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
 
-import { button, cutApi, heading, openTab, restoreApi, text } from "../../test/browser/actions.js";
+import {
+  button,
+  cutApi,
+  heading,
+  inFront,
+  openTab,
+  restoreApi,
+  text,
+} from "../../test/browser/actions.js";
 import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 import { resize } from "../../test/browser/tour.js";
 import { createScriptedFamily } from "../../test/scriptedMonth.js";
 
-const panel = (page, name) => page.getByTestId(name).filter({ visible: true });
+const panel = (page, name) => inFront(page.getByTestId(name));
 const choose = (scope, name) => scope.getByRole("radio", { name, exact: true }).click();
 const stepBack = (page) => button(panel(page, "rate"), /^Previous/).click();
 const openDay = (page, day) =>

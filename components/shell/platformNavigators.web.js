@@ -1,8 +1,9 @@
 import { Navigator, Stack as FullStack, TabRouter } from "expo-router";
-import { use, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { use, useDeferredValue, useState } from "react";
+import { View } from "react-native";
 
 import { InFrontContext } from "../../context/InFrontContext";
+import { themedStyles } from "../../context/ThemeContext";
 
 // A browser has no transitions or gestures to gain from the full navigators, and they lay a screen
 // out afresh each time it is uncovered.
@@ -27,10 +28,11 @@ function asItIs({ children }) {
 
 function Screens({ layout, screenLayout }) {
   const { state, navigation, descriptors, NavigationContent } = Navigator.useContext();
+  const styles = useStyles();
   const children = (
     <View style={styles.fill}>
       {state.routes.map(({ key }, index) => (
-        <Layer key={key} isOnTop={index === state.index}>
+        <Layer key={key} place={placeOf(index, state)}>
           {screenLayout({ children: descriptors[key].render() })}
         </Layer>
       ))}
@@ -39,20 +41,36 @@ function Screens({ layout, screenLayout }) {
   return <NavigationContent>{layout({ state, navigation, children })}</NavigationContent>;
 }
 
-function Layer({ isOnTop, children }) {
+// The screen that Back leads to stays painted, so that it shows at once.
+function placeOf(index, state) {
+  if (index === state.index) return "top";
+  return state.type === "stack" && index === state.index - 1 ? "beneath" : "away";
+}
+
+function Layer({ place, children }) {
+  const styles = useStyles();
+  const isOnTop = place === "top";
   const isInFront = use(InFrontContext) && isOnTop;
+  // Painting a screen beneath, or changing its `inert`, can wait until the top one is painted.
+  const settled = useDeferredValue(place);
+  const isAway = (place === "beneath" ? settled : place) === "away";
   const [hasShown, setHasShown] = useState(isOnTop);
   if (isOnTop && !hasShown) setHasShown(true);
   if (!hasShown) return null;
   return (
-    <View aria-hidden={!isOnTop} style={[styles.layer, !isOnTop && styles.covered]}>
+    <View
+      aria-hidden={!isOnTop}
+      testID="screen"
+      inert={isAway || settled === "beneath"}
+      style={[styles.layer, isAway && styles.away]}
+    >
       <InFrontContext value={isInFront}>{children}</InFrontContext>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  layer: { position: "absolute", inset: 0, contain: "strict" },
-  covered: { zIndex: -1, contentVisibility: "hidden" },
-});
+  layer: { position: "absolute", inset: 0, contain: "strict", backgroundColor: colors.page },
+  away: { zIndex: -1, contentVisibility: "hidden" },
+}));

@@ -9,9 +9,14 @@ export function heading(scope, name) {
   return scope.getByRole("heading", { name, exact: true });
 }
 
-/** Screens further down the stack stay in the page, hidden; this skips them. */
+/** Screens further down the stack stay in the page, covered; this skips them. */
+export function inFront(locator) {
+  const uncovered = "xpath=self::*[not(ancestor::*[@data-testid='screen'][@aria-hidden])]";
+  return locator.locator(uncovered).filter({ visible: true });
+}
+
 export function text(scope, words) {
-  return scope.getByText(words).filter({ visible: true });
+  return inFront(scope.getByText(words));
 }
 
 export function openTab(page, name) {

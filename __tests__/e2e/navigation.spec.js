@@ -3,6 +3,25 @@ import { SIZES } from "../../test/browser/device.js";
 import { expect, test } from "../../test/browser/fixtures.js";
 import { resize } from "../../test/browser/tour.js";
 
+async function takesFocus(control) {
+  await control.focus();
+  return control.evaluate((element) => element.matches(":focus"));
+}
+
+test("the keyboard stays out of a covered screen until it is uncovered", async ({
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice(family);
+  const onToday = await button(page, "Routines").elementHandle();
+  await onToday.click();
+  await expect(heading(page, "Routines")).toBeVisible();
+  await expect.poll(() => takesFocus(onToday)).toBe(false);
+
+  await button(page, "Back").click();
+  await expect.poll(() => takesFocus(onToday)).toBe(true);
+});
+
 test("a tab keeps its place on rotation, and the keyboard stays out of the others", async ({
   family,
   openDevice,
@@ -11,8 +30,7 @@ test("a tab keeps its place on rotation, and the keyboard stays out of the other
   const onToday = await button(page, "Routines").elementHandle();
   await openTab(page, "Settings");
   await expect(heading(page, "Settings")).toBeVisible();
-  await onToday.focus();
-  expect(await onToday.evaluate((element) => element.matches(":focus"))).toBe(false);
+  expect(await takesFocus(onToday)).toBe(false);
 
   const first = page.getByRole("main").getByRole("button").first();
   await button(page, /^Sign out/).scrollIntoViewIfNeeded();
