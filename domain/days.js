@@ -75,13 +75,23 @@ export function eachMonth(from, to) {
   return months;
 }
 
-/** Both ends included. Counted a month at a time, since years of days are walked often. */
+/** Both ends included. */
 export function eachDay(from, to) {
   return eachMonth(from, to)
-    .flatMap((month) =>
-      Array.from({ length: dayNumberOf(lastDayOf(month)) }, (_, index) => dayIn(month, index + 1)),
-    )
+    .flatMap(daysOfMonth)
     .filter((day) => from <= day && day <= to);
+}
+
+// Years of days are walked often, so each month's are spelled out once.
+const spelledMonths = new Map();
+
+function daysOfMonth(month) {
+  if (!spelledMonths.has(month)) {
+    const length = dayNumberOf(lastDayOf(month));
+    const days = Array.from({ length }, (_, index) => dayIn(month, index + 1));
+    spelledMonths.set(month, days);
+  }
+  return spelledMonths.get(month);
 }
 
 export function earlier(a, b) {

@@ -25,6 +25,7 @@ export const DayMark = memo(function DayMark({ mark, share = 0.65, size, label }
   const ink = INKS[mark] ?? "text";
   return (
     <View
+      aria-hidden
       style={[styles.mark, styles[mark], size < SMALL && styles[`${mark}Small`], squareOf(size)]}
     >
       {hasRing && <Ring size={size} share={share} hasTrack={mark === "some"} />}
@@ -45,7 +46,7 @@ export function DatedMark({ cell: { date, mark, share }, size, isLargeText }) {
   const number = dayNumberOf(date);
   if (!isLargeText) return <DayMark {...{ mark, share, size }} label={number} />;
   return (
-    <Column gap="none" align="center" style={UNDER_NUMBER}>
+    <Column aria-hidden gap="none" align="center" style={UNDER_NUMBER}>
       <Words variant="note">{number}</Words>
       <DayMark mark={mark} share={share} size={size * 0.7} />
     </Column>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { themedStyles } from "../../context/ThemeContext";
@@ -13,27 +14,23 @@ import { DatedMark } from "./DayMark";
 export function MonthGrid({ view, weeks, framed, onPick }) {
   const styles = useStyles();
   const { isNarrow, isLargeText } = useLayout();
+  const month = weeks[0].find(Boolean).date;
+  // The days' buttons cannot be seen, so they are laid over a month once it is painted.
+  const isPainted = useDeferredValue(month, null) === month;
 
   function renderCell(cell, place) {
-    const mark = cell && (
-      <DatedMark cell={cell} size={isNarrow ? 35 : 38} isLargeText={isLargeText} />
-    );
-    if (!cell || cell.mark === "blank") {
-      return (
-        <View key={place} aria-hidden style={styles.cell}>
-          {mark}
-        </View>
-      );
-    }
     return (
-      <Touchable
-        key={place}
-        label={describeCell(cell, view.today).spoken}
-        onPress={() => onPick(cell)}
-        style={styles.cell}
-      >
-        {mark}
-      </Touchable>
+      <View key={place} style={styles.cell}>
+        {cell && <DatedMark cell={cell} size={isNarrow ? 35 : 38} isLargeText={isLargeText} />}
+        {cell && cell.mark !== "blank" && isPainted && (
+          <Touchable
+            label={describeCell(cell, view.today).spoken}
+            onPress={() => onPick(cell)}
+            style={styles.button}
+            pressedStyle={styles.veil}
+          />
+        )}
+      </View>
     );
   }
 
@@ -67,4 +64,6 @@ const useStyles = themedStyles((colors) => ({
   framed: { boxShadow: `0 0 0 2px ${colors.chart}` },
   weekday: { marginBottom: space.xs },
   cell: { flex: 1, alignItems: "center", justifyContent: "center", minHeight: sizes.target },
+  button: { position: "absolute", inset: 0 },
+  veil: { backgroundColor: colors.card, opacity: 0.4 },
 }));
