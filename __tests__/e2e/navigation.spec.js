@@ -22,6 +22,17 @@ test("the keyboard stays out of a covered screen until it is uncovered", async (
   await expect.poll(() => takesFocus(onToday)).toBe(true);
 });
 
+test("a child's screens stay open when a parent gives them a new colour", async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild();
+  const page = await openDevice(family, `/child/${ava.id}`);
+  await expect(heading(page, /Ava/)).toBeVisible();
+  await family.run("child.save", { id: ava.id, name: "Evie", color: "sky" });
+  await expect(heading(page, /Evie/)).toBeVisible();
+});
+
 test("a tab keeps its place on rotation, and the keyboard stays out of the others", async ({
   family,
   openDevice,

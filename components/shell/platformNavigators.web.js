@@ -26,10 +26,16 @@ function asItIs({ children }) {
   return children;
 }
 
+// NavigationContent throws unless it renders along with its Navigator, so no other hook goes here.
 function Screens({ layout, screenLayout }) {
   const { state, navigation, descriptors, NavigationContent } = Navigator.useContext();
+  const children = <Layers {...{ state, descriptors, screenLayout }} />;
+  return <NavigationContent>{layout({ state, navigation, children })}</NavigationContent>;
+}
+
+function Layers({ state, descriptors, screenLayout }) {
   const styles = useStyles();
-  const children = (
+  return (
     <View style={styles.fill}>
       {state.routes.map(({ key }, index) => (
         <Layer key={key} place={placeOf(index, state)}>
@@ -38,7 +44,6 @@ function Screens({ layout, screenLayout }) {
       ))}
     </View>
   );
-  return <NavigationContent>{layout({ state, navigation, children })}</NavigationContent>;
 }
 
 // The screen that Back leads to stays painted, so that it shows at once.
