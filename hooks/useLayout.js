@@ -7,6 +7,7 @@ export function useLayout() {
   const fontScale = systemScale * textScale;
   const isWide = width >= breakpoints.wide;
   const isShort = height < breakpoints.short;
+  const isLargeText = fontScale >= breakpoints.largeText;
   return {
     width,
     height,
@@ -17,6 +18,7 @@ export function useLayout() {
     isShort,
     // A tablet, as against a phone on its side.
     isRoomy: isWide && !isShort,
-    isLargeText: fontScale >= breakpoints.largeText,
+    isLargeText,
+    isLargeOnPhone: isLargeText && !isWide,
   };
 }

@@ -30,8 +30,8 @@ function tabletShape(count, { isLargeText }) {
   return count > FEW_STEPS || isLargeText ? "smallTile" : "tile";
 }
 
-function phoneShape(count, { height, isWide, isNarrow, isLargeText }) {
-  if (isLargeText && !isWide) return "stacked";
+function phoneShape(count, { height, isNarrow, isLargeOnPhone }) {
+  if (isLargeOnPhone) return "stacked";
   if (isNarrow) return count === 1 ? "tile" : "snug";
   if (height < TALL_PHONE || count > 4) return "row";
   return count === 1 ? "poster" : "tall";

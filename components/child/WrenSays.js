@@ -12,8 +12,7 @@ const WIDEST = 620;
 /** The wren with a speech bubble, which a child who can't read yet can have read out. */
 export function WrenSays({ message, detail, pose = "standing", centred, children }) {
   const styles = useStyles();
-  const { fontScale, isLargeText, isWide, isRoomy } = useLayout();
-  const isStacked = isLargeText && !isWide;
+  const { fontScale, isLargeText, isRoomy, isLargeOnPhone: isStacked } = useLayout();
   const wren = <Wren pose={pose} size={64} />;
   const speaker = <SayButton tone="plain" words={[message, detail].filter(Boolean).join(" ")} />;
   const words = (

@@ -3,8 +3,7 @@ import { Column, Emoji, Row } from "../ui";
 
 /** A picture, words and a badge in a row. Large text gets the card's whole width, below the two. */
 export function CardHeading({ emoji, badge, children }) {
-  const { isLargeText, isWide } = useLayout();
-  const isStacked = isLargeText && !isWide;
+  const { isLargeOnPhone: isStacked } = useLayout();
   const words = (
     <Column gap="none" grow={!isStacked}>
       {children}

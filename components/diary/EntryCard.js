@@ -18,7 +18,7 @@ const STATE_PICTURES = { locked: "🔒", damaged: "🩹" };
 export const EntryCard = memo(function EntryCard({ entry, keys, entryPath }) {
   const { t } = useTranslation("diary");
   const today = useToday();
-  const { isLargeText, isWide } = useLayout();
+  const { isLargeOnPhone } = useLayout();
   const hasDraft = useHasDraft(entry.childId, entry.id);
   const { state, content } = useMemo(() => openEntry(entry, keys), [entry, keys]);
   const isDiary = entry.childId !== null;
@@ -26,7 +26,7 @@ export const EntryCard = memo(function EntryCard({ entry, keys, entryPath }) {
   const mood = MOODS[content?.mood];
   const picture = STATE_PICTURES[state] ?? mood ?? (isDiary && "✏️");
   // Beside the picture, large text on a phone would get a word or two to a line.
-  const isStacked = Boolean(picture) && isLargeText && !isWide;
+  const isStacked = Boolean(picture) && isLargeOnPhone;
 
   const words = (
     <>

@@ -17,12 +17,12 @@ const MOST_STEPS = 6;
 
 export const RoutineCard = memo(function RoutineCard({ routine, isReadOnly, actions }) {
   const { t } = useTranslation("routines");
-  const { isRoomy, isWide, isLargeText } = useLayout();
+  const { isRoomy, isLargeOnPhone } = useLayout();
   const everyone = useListed("children");
   const children = everyone.filter(({ id }) => routine.childIds.includes(id));
   const names = formatList(children.map(({ name }) => name)) || t("nobody");
   const who = children.length > 2 && children.length === everyone.length ? t("everyone") : names;
-  const showsFaces = children.length > 0 && (isWide || !isLargeText);
+  const showsFaces = children.length > 0 && !isLargeOnPhone;
 
   return (
     <ListGroup role="group" aria-label={routine.title} style={styles.card}>

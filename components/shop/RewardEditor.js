@@ -18,8 +18,7 @@ export function RewardEditor({ reward }) {
   const { t } = useTranslation("shop");
   const editor = useRewardEditor(reward);
   const { isReadOnly } = useAllowance("rewards");
-  const { isLargeText, isWide } = useLayout();
-  const isStacked = isLargeText && !isWide;
+  const { isLargeOnPhone: isStacked } = useLayout();
   const { control } = editor;
   const remove = reward && (
     <DeleteButton

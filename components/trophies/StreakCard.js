@@ -8,8 +8,7 @@ import { StreakWeek } from "./StreakWeek";
 
 export function StreakCard({ current, best, toGo, week }) {
   const { t } = useTranslation("trophies");
-  const { isLargeText, isNarrow, isWide } = useLayout();
-  const isStacked = isLargeText && !isWide;
+  const { isLargeText, isNarrow, isLargeOnPhone: isStacked } = useLayout();
   const Line = isStacked ? Column : Row;
   const beginning = t(best > 0 ? "freshStart" : "firstDay");
   return (

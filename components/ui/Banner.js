@@ -25,9 +25,8 @@ export function Banner({
 }) {
   const { t } = useTranslation();
   const { fill, ink } = useTone(tone);
-  const { isLargeText, isWide } = useLayout();
   // Large text on a phone needs the banner's whole width.
-  const isCramped = isLargeText && !isWide;
+  const { isLargeOnPhone: isCramped } = useLayout();
   const closesInCorner = Boolean(isCramped && title && onDismiss);
   return (
     <Row

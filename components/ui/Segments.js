@@ -9,9 +9,9 @@ import { Words } from "./Words";
 
 export function Segments({ label, options, value, onChange, style }) {
   const styles = useStyles();
-  const { isWide, isLargeText } = useLayout();
+  const { isLargeOnPhone } = useLayout();
   // Two and two look better than three and one.
-  const isPaired = isLargeText && !isWide && options.length === 4;
+  const isPaired = isLargeOnPhone && options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
